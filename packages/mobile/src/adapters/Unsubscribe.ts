@@ -1,0 +1,2 @@
+/** Removes a listener or cancels a timer. */
+export type Unsubscribe = () => void;

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+export const SECOND_MS = 1_000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** A wall-clock time, "HH:mm". */
+export const timeOfDaySchema = z.iso.time({ precision: -1 });
+
+/** An instant in the form of `Date.toISOString()`. */
+export const timestampSchema = z.iso.datetime();
+
+/** Converts "HH:mm" to minutes after midnight. */
+export function parseTimeOfDay(timeOfDay: string): number {
+  return Number(timeOfDay.slice(0, 2)) * 60 + Number(timeOfDay.slice(3));
+}

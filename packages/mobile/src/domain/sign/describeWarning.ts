@@ -1,0 +1,37 @@
+import { formatSweepDate, formatTimeRange } from '../format/formatRule';
+import { MAX_RULE_COUNT } from '../limits';
+import type { WarningCause } from './signReading';
+
+/** Returns one sentence for the driver that names the warning's cause. */
+export function describeWarning(warning: WarningCause): string {
+  switch (warning.kind) {
+    case 'repairedWord':
+      return `We read “${warning.text}” as ${warning.replacement}.`;
+    case 'repairedTime':
+      return `We read “${warning.text}” as ${formatTimeRange(warning.startTime, warning.endTime)}.`;
+    case 'missingMeridiem':
+      return `We couldn’t see AM or PM, so we assumed ${formatTimeRange(warning.startTime, warning.endTime)}.`;
+    case 'unusualTime':
+      return `${formatTimeRange(warning.startTime, warning.endTime)} is an unusual time for sweeping.`;
+    case 'unparsedText':
+      return `We didn’t understand “${warning.text}”.`;
+    case 'unsupportedWording':
+      return `We can’t turn “${warning.text}” into a schedule.`;
+    case 'ambiguousSign':
+      return 'This schedule may belong to another sign on the pole.';
+    case 'ambiguousGrouping':
+      return 'We had to guess which days go with which times.';
+    case 'missingDays':
+      return 'We found a time but not its days.';
+    case 'missingTime':
+      return 'We found days but not their time.';
+    case 'weekdayMismatch':
+      return `${formatSweepDate(warning.date)} doesn’t match the weekday on the sign.`;
+    case 'pastDate':
+      return `${formatSweepDate(warning.date)} has already passed.`;
+    case 'tooManyRules':
+      return `We kept only the first ${MAX_RULE_COUNT} schedules.`;
+    case 'textTooLong':
+      return 'There’s too much text here to read as a sign.';
+  }
+}

@@ -1,0 +1,151 @@
+import { createStore } from 'zustand/vanilla';
+import type { Adapters } from '../../adapters/Adapters';
+import type {
+  AlertEvent,
+  AlertSettingsTarget,
+  ScheduleResult,
+} from '../../adapters/AlertScheduler';
+import type { Unsubscribe } from '../../adapters/Unsubscribe';
+import { type AlertKey, parseAlertId } from '../../domain/alerts/alertId';
+import { createTestNotification } from '../../domain/alerts/alertNotification';
+import type { AlertSettings } from '../../domain/alerts/alertSettings';
+import { isMovedFor } from '../../domain/schedule/status';
+import type { Store } from '../../store/Store';
+import type { LocationService } from '../locations/LocationService';
+import { AlertReconciler } from './AlertReconciler';
+import { type AlertState, INITIAL_ALERT_STATE } from './alertState';
+import { subscribeToReconcileTriggers } from './reconcileTriggers';
+
+/** Schedules the driver's alerts and handles their notifications' events. */
+export class AlertService {
+  readonly state = createStore<AlertState>(() => INITIAL_ALERT_STATE);
+
+  private readonly reconciler: AlertReconciler;
+  private readonly pressedNotificationIds = new Set<string>();
+
+  constructor(
+    private readonly store: Store,
+    private readonly locationService: LocationService,
+    private readonly adapters: Pick<
+      Adapters,
+      'alertScheduler' | 'appStateMonitor' | 'clock'
+    >
+  ) {
+    this.reconciler = new AlertReconciler(store, this.state, adapters);
+  }
+
+  /** Call it at startup, outside React: events also arrive with the app closed. */
+  registerEventHandler(): void {
+    this.adapters.alertScheduler.setEventHandler(event =>
+      this.handleEvent(event)
+    );
+  }
+
+  /** Keeps the alerts current while the app runs. Call it after `store.load()`. */
+  start(): Unsubscribe {
+    void this.reconciler.recreateAlerts();
+    void this.handleLaunchEvent();
+    return subscribeToReconcileTriggers(
+      this.reconciler,
+      this.store,
+      this.state,
+      this.adapters
+    );
+  }
+
+  /** Resolves when the OS matches the current state. Never rejects. */
+  reconcileAlerts(): Promise<void> {
+    return this.reconciler.reconcileAlerts();
+  }
+
+  /** Prompts if the permission is undetermined, then reconciles. Never rejects. */
+  async requestPermission(): Promise<void> {
+    const { alertScheduler } = this.adapters;
+    this.state.setState({ isRequestingPermission: true });
+    try {
+      const { sound } = this.getSettings();
+      const { permission } = await alertScheduler.getAuthorization(sound);
+      if (permission === 'undetermined') {
+        await alertScheduler.requestPermission();
+      }
+    } catch {
+      // The permission stays undetermined, which `getAlertCoverage` reports.
+    }
+    await this.reconcileAlerts();
+    this.state.setState({ isRequestingPermission: false });
+  }
+
+  openSettings(target: AlertSettingsTarget): Promise<void> {
+    const { sound } = this.getSettings();
+    return this.adapters.alertScheduler.openSettings(target, sound);
+  }
+
+  /** Prompts if needed. A blocked channel is `denied`; an OS error rejects. */
+  async sendTestAlert(): Promise<ScheduleResult> {
+    const { alertScheduler, clock } = this.adapters;
+    await this.requestPermission();
+    if (this.state.getState().authorization?.isChannelBlocked) {
+      return 'denied';
+    }
+    return alertScheduler.schedule(
+      createTestNotification(this.getSettings(), clock.getNow())
+    );
+  }
+
+  clearPressedLocation(): void {
+    this.state.setState({ pressedLocationId: null });
+  }
+
+  private getSettings(): AlertSettings {
+    return this.store.getState().alertSettings;
+  }
+
+  private async handleLaunchEvent(): Promise<void> {
+    const event = await this.adapters.alertScheduler
+      .getLaunchEvent()
+      .catch(() => null);
+    // The event handler can receive the same tap first.
+    if (event && !this.pressedNotificationIds.has(event.notificationId)) {
+      await this.handleEvent(event);
+    }
+  }
+
+  private async handleEvent({
+    type,
+    notificationId,
+  }: AlertEvent): Promise<void> {
+    const alert = parseAlertId(notificationId);
+    if (!alert) {
+      return;
+    }
+    if (type === 'pressed') {
+      this.pressedNotificationIds.add(notificationId);
+    }
+    this.reconciler.confirmDelivery(notificationId);
+    try {
+      await this.store.load();
+      await this.applyEvent(type, alert);
+    } catch {
+      // Storage failed, so the location is unchanged and its alerts still fire.
+    }
+    await this.reconcileAlerts();
+  }
+
+  private async applyEvent(
+    type: AlertEvent['type'],
+    { locationId, occurrenceStart }: AlertKey
+  ): Promise<void> {
+    const location = this.store.getState().records.get(locationId)?.location;
+    if (!location || location.deletedAt) {
+      return;
+    }
+    if (type === 'pressed') {
+      this.state.setState({ pressedLocationId: locationId });
+    } else if (
+      type === 'movedActionPressed' &&
+      !isMovedFor(location, occurrenceStart)
+    ) {
+      await this.locationService.markMoved(locationId, occurrenceStart);
+    }
+  }
+}

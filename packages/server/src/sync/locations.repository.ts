@@ -1,0 +1,131 @@
+// Every method that takes a transaction requires the account's row lock.
+import { Injectable } from '@nestjs/common';
+import type { Account, LocationCounts } from '../account/account.repository.js';
+import { Database, type Transaction } from '../database/database.js';
+import type { LocationDto } from './location.dto.js';
+
+const TOMBSTONE_RETENTION = '30 days';
+
+export interface StoredLocation {
+  record: LocationDto;
+  /** The uploaded updatedAt of the location's last clamped write. */
+  unclampedUpdatedAt: string | null;
+}
+
+export interface Change {
+  record: LocationDto;
+  revision: number;
+}
+
+interface ChangeFilter {
+  accountId: string;
+  afterRevision: number;
+  excludedIds: string[];
+  limit: number;
+}
+
+@Injectable()
+export class LocationsRepository {
+  constructor(private readonly database: Database) {}
+
+  async findLocations(
+    transaction: Transaction,
+    accountId: string,
+    ids: string[]
+  ): Promise<StoredLocation[]> {
+    const { rows } = await transaction.query<StoredLocation>({
+      name: 'find-locations',
+      text: `SELECT record, unclamped_updated_at AS "unclampedUpdatedAt"
+             FROM locations WHERE account_id = $1 AND id = ANY($2)`,
+      values: [accountId, ids],
+    });
+    return rows;
+  }
+
+  async listChanges(
+    transaction: Transaction,
+    { accountId, afterRevision, excludedIds, limit }: ChangeFilter
+  ): Promise<Change[]> {
+    const { rows } = await transaction.query<Change>({
+      name: 'list-changes',
+      text: `SELECT record, revision FROM locations
+             WHERE account_id = $1 AND revision > $2 AND id <> ALL($3)
+             ORDER BY revision LIMIT $4`,
+      values: [accountId, afterRevision, excludedIds, limit],
+    });
+    return rows;
+  }
+
+  /** Gives each write the account's next revision and updates its counters. */
+  async saveLocations(
+    transaction: Transaction,
+    account: Account,
+    writes: StoredLocation[],
+    counts: LocationCounts
+  ): Promise<void> {
+    const rows = writes.map(({ record, unclampedUpdatedAt }, index) => ({
+      id: record.id,
+      revision: account.revision + index + 1,
+      record,
+      photo_key: record.photoRemoteKey,
+      unclamped_updated_at: unclampedUpdatedAt,
+      is_tombstone: record.deletedAt !== null,
+    }));
+    await transaction.query({
+      name: 'save-locations',
+      text: `WITH updated_account AS (
+               UPDATE accounts
+               SET revision = $3, live_location_count = $4, stored_location_count = $5
+               WHERE id = $1
+             )
+             INSERT INTO locations (account_id, id, revision, record, photo_key,
+                                    unclamped_updated_at, tombstoned_at)
+             SELECT $1, id, revision, record, photo_key,
+                    unclamped_updated_at, CASE WHEN is_tombstone THEN now() END
+             FROM json_to_recordset($2) AS uploads (
+               id uuid, revision bigint, record json, photo_key uuid,
+               unclamped_updated_at text, is_tombstone boolean
+             )
+             ON CONFLICT (account_id, id) DO UPDATE SET
+               revision = excluded.revision,
+               record = excluded.record,
+               photo_key = excluded.photo_key,
+               unclamped_updated_at = excluded.unclamped_updated_at,
+               tombstoned_at = excluded.tombstoned_at`,
+      values: [
+        account.id,
+        JSON.stringify(rows),
+        account.revision + writes.length,
+        counts.liveCount,
+        counts.storedCount,
+      ],
+    });
+  }
+
+  async listAccountIdsToPurge(): Promise<string[]> {
+    const { rows } = await this.database.query<{ accountId: string }>(
+      `SELECT DISTINCT account_id AS "accountId" FROM locations
+       WHERE tombstoned_at < now() - $1::interval`,
+      [TOMBSTONE_RETENTION]
+    );
+    return rows.map(row => row.accountId);
+  }
+
+  async purgeTombstones(
+    transaction: Transaction,
+    accountId: string
+  ): Promise<void> {
+    await transaction.query(
+      `WITH purged AS (
+         DELETE FROM locations
+         WHERE account_id = $1 AND tombstoned_at < now() - $2::interval
+         RETURNING revision
+       )
+       UPDATE accounts SET
+         purged_revision = GREATEST(purged_revision, (SELECT max(revision) FROM purged)),
+         stored_location_count = stored_location_count - (SELECT count(*) FROM purged)
+       WHERE id = $1`,
+      [accountId, TOMBSTONE_RETENTION]
+    );
+  }
+}

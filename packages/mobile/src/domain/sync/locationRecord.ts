@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { locationSchema } from '../location';
+import { timestampSchema } from '../time';
 
 /** A location with its sync flags, stored under one key so they change atomically. */
 export const locationRecordSchema = z.object({
@@ -8,6 +9,11 @@ export const locationRecordSchema = z.object({
   isDirty: z.boolean(),
   /** The server has acknowledged some version of the location. */
   hasSynced: z.boolean(),
+  /**
+   * The `updatedAt` of the last upload that the server answered with an earlier
+   * record. The server ignores another upload with that time as a retry.
+   */
+  unclampedUpdatedAt: timestampSchema.optional(),
 });
 
 export type LocationRecord = z.infer<typeof locationRecordSchema>;

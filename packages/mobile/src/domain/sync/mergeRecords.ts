@@ -1,0 +1,67 @@
+import type { Location } from '../location';
+import type { LocationRecord } from './locationRecord';
+import type { RemoteLocation } from './remoteLocation';
+
+/**
+ * Returns the records that one sync response changes. Runs in time linear in
+ * the lengths of `remoteLocations` and `acknowledgedUploads`.
+ */
+export function mergeRecords(
+  records: ReadonlyMap<string, LocationRecord>,
+  remoteLocations: RemoteLocation[],
+  acknowledgedUploads: RemoteLocation[] = []
+): LocationRecord[] {
+  const changedRecords = new Map<string, LocationRecord>();
+
+  // Acknowledgements go first, so that a clamped upload is no longer dirty and
+  // adopts the server's earlier `updatedAt`.
+  for (const { id, updatedAt } of acknowledgedUploads) {
+    const record = records.get(id);
+    if (record) {
+      const isDirty = record.location.updatedAt !== updatedAt;
+      changedRecords.set(id, { ...record, isDirty, hasSynced: true });
+    }
+  }
+
+  for (const remote of remoteLocations) {
+    const record = changedRecords.get(remote.id) ?? records.get(remote.id);
+    changedRecords.set(remote.id, mergeRecord(record, remote));
+  }
+  return [...changedRecords.values()];
+}
+
+function mergeRecord(
+  record: LocationRecord | undefined,
+  remote: RemoteLocation
+): LocationRecord {
+  if (!record) {
+    const location = { ...remote, photoLocalUri: null };
+    return { location, isDirty: false, hasSynced: true };
+  }
+  const local = record.location;
+  const isLocalLater =
+    Date.parse(local.updatedAt) > Date.parse(remote.updatedAt);
+  if (record.isDirty && isLocalLater) {
+    return { ...record, hasSynced: true };
+  }
+  const photoLocalUri = isPhotoReplaced(local, remote)
+    ? null
+    : local.photoLocalUri;
+  return {
+    location: { ...remote, photoLocalUri },
+    isDirty: false,
+    hasSynced: true,
+    unclampedUpdatedAt: isLocalLater
+      ? local.updatedAt
+      : record.unclampedUpdatedAt,
+  };
+}
+
+/** A null key means "not uploaded yet", so only two different keys conflict. */
+function isPhotoReplaced(local: Location, remote: RemoteLocation): boolean {
+  return (
+    local.photoRemoteKey !== null &&
+    remote.photoRemoteKey !== null &&
+    local.photoRemoteKey !== remote.photoRemoteKey
+  );
+}

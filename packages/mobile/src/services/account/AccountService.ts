@@ -1,0 +1,205 @@
+import { v4 as generateUuid } from 'uuid';
+import type { Adapters } from '../../adapters/Adapters';
+import { PasskeyError } from '../../adapters/PasskeyProvider';
+import type { Ceremony, SessionResponse } from '../../api/ApiClient';
+import type { Account } from '../../domain/sync/account';
+import type { Store } from '../../store/Store';
+import { discardToken, runWithSession } from '../sync/session';
+import type { SyncService } from '../sync/SyncService';
+import { updateAndDeletePhotos } from '../sync/updateAndDeletePhotos';
+import { getErasureChanges, getSyncResetChanges } from './localDataChanges';
+import { getSignInErrorReason, SignInError } from './SignInError';
+
+export type SignInResult = 'signedIn' | 'cancelled' | 'accountChanged';
+export type AccountChangeChoice = 'merge' | 'discard' | 'cancel';
+
+interface LocalDataOptions {
+  keepLocations: boolean;
+}
+
+type AccountAdapters = Pick<
+  Adapters,
+  | 'apiClient'
+  | 'networkMonitor'
+  | 'passkeyProvider'
+  | 'photoStorage'
+  | 'tokenStorage'
+>;
+
+export class AccountService {
+  /** A verified sign-in that awaits `resolveAccountChange`. */
+  private pendingSession: SessionResponse | null = null;
+
+  constructor(
+    private readonly store: Store,
+    private readonly syncService: SyncService,
+    private readonly adapters: AccountAdapters
+  ) {}
+
+  isPasskeySupported(): boolean {
+    return this.adapters.passkeyProvider.isSupported();
+  }
+
+  /**
+   * Rejects with a `SignInError`. It starts the first sync without awaiting it.
+   * After `accountChanged`, nothing changes until `resolveAccountChange`.
+   */
+  async signIn(ceremony: Ceremony): Promise<SignInResult> {
+    const { networkMonitor } = this.adapters;
+    if (this.store.getState().account?.signedIn) {
+      return 'signedIn';
+    }
+    if (!networkMonitor.isConnected()) {
+      throw new SignInError('offline');
+    }
+    try {
+      const session = await this.runCeremony(ceremony);
+      const { account, locations } = this.store.getState();
+      if (
+        account &&
+        account.userId !== session.userId &&
+        locations.length > 0
+      ) {
+        this.pendingSession = session;
+        return 'accountChanged';
+      }
+      await this.startSession(session);
+      return 'signedIn';
+    } catch (error) {
+      if (error instanceof PasskeyError && error.reason === 'cancelled') {
+        return 'cancelled';
+      }
+      const reason = getSignInErrorReason(error, networkMonitor.isConnected());
+      throw new SignInError(reason, error);
+    }
+  }
+
+  /** Only the first call after `accountChanged` has an effect. */
+  async resolveAccountChange(choice: AccountChangeChoice): Promise<void> {
+    const session = this.pendingSession;
+    this.pendingSession = null;
+    if (!session) {
+      return;
+    }
+    if (choice === 'cancel') {
+      this.revokeToken(session.token);
+      return;
+    }
+    if (choice === 'discard') {
+      await this.removeAccount({ keepLocations: false });
+    }
+    await this.startSession(session);
+  }
+
+  /** Syncs, then counts the locations whose record or photo is not backed up. */
+  async prepareSignOut(): Promise<{ unsyncedCount: number }> {
+    await this.syncService.syncNow();
+    const { locations, records } = this.store.getState();
+    const unsyncedLocations = locations.filter(
+      ({ id, photoLocalUri, photoRemoteKey }) =>
+        records.get(id)?.isDirty ||
+        (photoLocalUri !== null && photoRemoteKey === null)
+    );
+    return { unsyncedCount: unsyncedLocations.length };
+  }
+
+  /** Works offline. With `keepLocations`, the same account later resumes its sync. */
+  async signOut({ keepLocations }: LocalDataOptions): Promise<void> {
+    const { tokenStorage } = this.adapters;
+    const token = await tokenStorage.getToken().catch(() => null);
+    if (keepLocations) {
+      await this.updateAccount({ signedIn: false });
+    } else {
+      await this.removeAccount({ keepLocations });
+    }
+    if (token !== null) {
+      this.revokeToken(token);
+    }
+    await discardToken(tokenStorage);
+  }
+
+  /**
+   * Signed in, it rejects and erases nothing unless the server confirms. A guest
+   * has only local data, so `keepLocations` rejects: nothing would be deleted.
+   */
+  async deleteData({ keepLocations }: LocalDataOptions): Promise<void> {
+    const { apiClient, tokenStorage } = this.adapters;
+    if (this.store.getState().account?.signedIn) {
+      await runWithSession(this.store, tokenStorage, ({ token }) =>
+        apiClient.deleteAccount(token)
+      );
+    } else if (keepLocations) {
+      throw new Error('keepLocations is true, but no account is signed in');
+    }
+    await this.removeAccount({ keepLocations });
+    await discardToken(tokenStorage);
+    if (!keepLocations) {
+      await this.store.eraseUnreadableData();
+      await this.store.update(() => ({ hasUnreadableDataNotice: false }));
+    }
+  }
+
+  dismissSessionExpiry(): Promise<void> {
+    return this.updateAccount({ isSessionExpired: false });
+  }
+
+  private async runCeremony(ceremony: Ceremony): Promise<SessionResponse> {
+    const { apiClient, passkeyProvider } = this.adapters;
+    const { challengeId, options } =
+      await apiClient.getPasskeyOptions(ceremony);
+    const credential =
+      ceremony === 'registration'
+        ? await passkeyProvider.createCredential(options)
+        : await passkeyProvider.getCredential(options);
+    return apiClient.verifyPasskey({ challengeId, credential });
+  }
+
+  private async startSession({
+    token,
+    userId,
+  }: SessionResponse): Promise<void> {
+    const { photoStorage, tokenStorage } = this.adapters;
+    const session = {
+      userId,
+      sessionId: generateUuid(),
+      signedIn: true,
+      isSessionExpired: false,
+    };
+    // The token goes first: it is ignored until the account is signed in.
+    await tokenStorage.setToken(token);
+    await updateAndDeletePhotos(this.store, photoStorage, state =>
+      state.account?.userId === userId
+        ? { account: { ...state.account, ...session } }
+        : {
+            ...getSyncResetChanges(state),
+            account: { ...session, cursor: null, lastSyncAt: null },
+          }
+    );
+    void this.syncService.syncNow();
+  }
+
+  private async removeAccount({
+    keepLocations,
+  }: LocalDataOptions): Promise<void> {
+    // Records are removed before the account is written. If that write failed,
+    // a cursor that outlived its records would never download them again.
+    await this.updateAccount({ signedIn: false, cursor: null });
+    const getChanges = keepLocations ? getSyncResetChanges : getErasureChanges;
+    await updateAndDeletePhotos(
+      this.store,
+      this.adapters.photoStorage,
+      state => ({ ...getChanges(state), account: null })
+    );
+  }
+
+  private updateAccount(changes: Partial<Account>): Promise<void> {
+    return this.store.update(({ account }) =>
+      account ? { account: { ...account, ...changes } } : {}
+    );
+  }
+
+  /** Best effort: the server expires a session that is no longer used. */
+  private revokeToken(token: string): void {
+    this.adapters.apiClient.signOut(token).catch(() => undefined);
+  }
+}

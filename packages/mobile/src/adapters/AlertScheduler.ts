@@ -13,11 +13,14 @@ export type ScheduleResult = 'scheduled' | 'denied';
 
 export type AlertSettingsTarget = 'notifications' | 'channel' | 'exactAlarms';
 
-export interface AlertEvent {
+export interface NotificationEvent {
   /** iOS reports `delivered` only in the foreground. */
   type: 'delivered' | 'pressed' | 'movedActionPressed';
   notificationId: string;
 }
+
+/** Only Android reports `authorizationChanged`. */
+export type AlertEvent = NotificationEvent | { type: 'authorizationChanged' };
 
 /** In the background, the OS may end the process once the promise settles. */
 export type AlertEventHandler = (event: AlertEvent) => Promise<void>;
@@ -39,5 +42,5 @@ export interface AlertScheduler {
   /** Sets the handler for foreground and background. Call it once per process. */
   setEventHandler(handler: AlertEventHandler): void;
   /** Returns the tap that launched the app, if any. */
-  getLaunchEvent(): Promise<AlertEvent | null>;
+  getLaunchEvent(): Promise<NotificationEvent | null>;
 }

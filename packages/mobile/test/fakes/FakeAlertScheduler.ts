@@ -1,9 +1,9 @@
 import type {
   AlertAuthorization,
-  AlertEvent,
   AlertEventHandler,
   AlertScheduler,
   AlertSettingsTarget,
+  NotificationEvent,
   ScheduleResult,
 } from '../../src/adapters/AlertScheduler';
 import type { Clock } from '../../src/adapters/Clock';
@@ -33,7 +33,7 @@ export class FakeAlertScheduler implements AlertScheduler {
 
   private readonly pendingEntries = new Map<string, PendingEntry>();
   private eventHandler: AlertEventHandler | null = null;
-  private launchEvent: AlertEvent | null = null;
+  private launchEvent: NotificationEvent | null = null;
 
   constructor(private readonly clock: Clock) {}
 
@@ -92,7 +92,7 @@ export class FakeAlertScheduler implements AlertScheduler {
     this.eventHandler = handler;
   }
 
-  async getLaunchEvent(): Promise<AlertEvent | null> {
+  async getLaunchEvent(): Promise<NotificationEvent | null> {
     const event = this.launchEvent;
     this.launchEvent = null;
     return event;
@@ -112,6 +112,11 @@ export class FakeAlertScheduler implements AlertScheduler {
       type: 'movedActionPressed',
       notificationId: id,
     });
+  }
+
+  /** Reports a change made in Settings, as Android does with the app closed. */
+  async reportAuthorizationChange(): Promise<void> {
+    await this.eventHandler?.({ type: 'authorizationChanged' });
   }
 
   private deliverNotification(notification: AlertNotification): void {

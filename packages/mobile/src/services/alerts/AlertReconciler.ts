@@ -4,15 +4,13 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Adapters } from '../../adapters/Adapters';
 import type { AlertAuthorization } from '../../adapters/AlertScheduler';
 import { createAlertPlan } from '../../domain/alerts/planAlerts';
-import type {
-  PlannedAlert,
-  ScheduledAlert,
-} from '../../domain/alerts/scheduledAlert';
+import type { ScheduledAlert } from '../../domain/alerts/scheduledAlert';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import type { Store, StoreState } from '../../store/Store';
-import { listDeliveredAlerts, type SchedulerSnapshot } from './alertHistory';
 import type { AlertState } from './alertState';
+import { buildAlertTimeline } from './alertTimeline';
 import { PlanApplier } from './PlanApplier';
+import type { SchedulerSnapshot } from './schedulerSnapshot';
 
 const RETRY_DELAY_MS = MINUTE_MS;
 /** Keeps the 14-day window advancing while the app stays open. */
@@ -85,16 +83,13 @@ export class AlertReconciler {
     const { acceptedIds, overdueIds, hasError } =
       await this.planApplier.applyPlan(plan.alerts, storeState, snapshot);
 
-    const previousAlerts =
-      previousState.unsavedAlerts ?? storeState.scheduledAlerts;
-    const upcomingAlerts = [
-      ...previousAlerts.filter(({ id }) => overdueIds.has(id)),
-      ...plan.alerts.filter(({ id }) => acceptedIds.has(id)).map(markScheduled),
-    ];
-    const alerts = mergeAlerts(
-      listDeliveredAlerts(previousAlerts, records, snapshot),
-      snapshot.canDisplay ? upcomingAlerts : []
-    );
+    const alerts = buildAlertTimeline({
+      previousAlerts: previousState.unsavedAlerts ?? storeState.scheduledAlerts,
+      acceptedAlerts: plan.alerts.filter(({ id }) => acceptedIds.has(id)),
+      overdueIds,
+      records,
+      snapshot,
+    });
     const isSaved = await this.saveAlerts(alerts);
 
     const plannedAtMs = snapshot.now.getTime();
@@ -117,7 +112,7 @@ export class AlertReconciler {
     permission,
     isChannelBlocked,
   }: AlertAuthorization): Promise<SchedulerSnapshot> {
-    const listedIds = await this.adapters.alertScheduler.listPending();
+    const pendingIds = await this.adapters.alertScheduler.listPending();
     const confirmedIds = new Set(this.confirmedIds);
     this.confirmedIds.clear();
     return {
@@ -125,7 +120,7 @@ export class AlertReconciler {
       now: this.adapters.clock.getNow(),
       isPermissionGranted: permission === 'granted',
       canDisplay: permission === 'granted' && !isChannelBlocked,
-      pendingIds: new Set(listedIds.filter(id => !confirmedIds.has(id))),
+      pendingIds: new Set(pendingIds),
       confirmedIds,
     };
   }
@@ -163,21 +158,4 @@ export class AlertReconciler {
       },
     });
   }
-}
-
-function markScheduled(alert: PlannedAlert): ScheduledAlert {
-  return { ...alert, notificationId: alert.id, status: 'scheduled' };
-}
-
-/** Sorts by `fireAt`. An id is in both lists after the clock is set back. */
-function mergeAlerts(
-  deliveredAlerts: ScheduledAlert[],
-  upcomingAlerts: ScheduledAlert[]
-): ScheduledAlert[] {
-  const alertsById = new Map(
-    [...deliveredAlerts, ...upcomingAlerts].map(alert => [alert.id, alert])
-  );
-  return [...alertsById.values()].sort(
-    (a, b) => Date.parse(a.fireAt) - Date.parse(b.fireAt)
-  );
 }

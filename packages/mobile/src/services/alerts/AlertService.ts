@@ -1,8 +1,9 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '../../adapters/Adapters';
 import type {
-  AlertEvent,
   AlertSettingsTarget,
+  NotificationEvent,
   ScheduleResult,
 } from '../../adapters/AlertScheduler';
 import type { Unsubscribe } from '../../adapters/Unsubscribe';
@@ -21,6 +22,7 @@ export class AlertService {
   readonly state = createStore<AlertState>(() => INITIAL_ALERT_STATE);
 
   private readonly reconciler: AlertReconciler;
+  private readonly runSerially = pLimit(1);
   private readonly pressedNotificationIds = new Set<string>();
 
   constructor(
@@ -37,7 +39,9 @@ export class AlertService {
   /** Call it at startup, outside React: events also arrive with the app closed. */
   registerEventHandler(): void {
     this.adapters.alertScheduler.setEventHandler(event =>
-      this.handleEvent(event)
+      event.type === 'authorizationChanged'
+        ? this.handleAuthorizationChange()
+        : this.handleNotificationEvent(event)
     );
   }
 
@@ -59,20 +63,9 @@ export class AlertService {
   }
 
   /** Prompts if the permission is undetermined, then reconciles. Never rejects. */
-  async requestPermission(): Promise<void> {
-    const { alertScheduler } = this.adapters;
-    this.state.setState({ isRequestingPermission: true });
-    try {
-      const { sound } = this.getSettings();
-      const { permission } = await alertScheduler.getAuthorization(sound);
-      if (permission === 'undetermined') {
-        await alertScheduler.requestPermission();
-      }
-    } catch {
-      // The permission stays undetermined, which `getAlertCoverage` reports.
-    }
-    await this.reconcileAlerts();
-    this.state.setState({ isRequestingPermission: false });
+  requestPermission(): Promise<void> {
+    // Android has one callback for the prompt, so a second request must wait.
+    return this.runSerially(() => this.runPermissionRequest());
   }
 
   openSettings(target: AlertSettingsTarget): Promise<void> {
@@ -100,20 +93,42 @@ export class AlertService {
     return this.store.getState().alertSettings;
   }
 
+  private async runPermissionRequest(): Promise<void> {
+    const { alertScheduler } = this.adapters;
+    this.state.setState({ isRequestingPermission: true });
+    try {
+      const { sound } = this.getSettings();
+      const { permission } = await alertScheduler.getAuthorization(sound);
+      if (permission === 'undetermined') {
+        await alertScheduler.requestPermission();
+      }
+    } catch {
+      // The permission stays undetermined, which `getAlertCoverage` reports.
+    }
+    await this.reconcileAlerts();
+    this.state.setState({ isRequestingPermission: false });
+  }
+
+  private async handleAuthorizationChange(): Promise<void> {
+    // After a failed load, the reconciler leaves the OS unchanged.
+    await this.store.load().catch(() => undefined);
+    await this.reconcileAlerts();
+  }
+
   private async handleLaunchEvent(): Promise<void> {
     const event = await this.adapters.alertScheduler
       .getLaunchEvent()
       .catch(() => null);
     // The event handler can receive the same tap first.
     if (event && !this.pressedNotificationIds.has(event.notificationId)) {
-      await this.handleEvent(event);
+      await this.handleNotificationEvent(event);
     }
   }
 
-  private async handleEvent({
+  private async handleNotificationEvent({
     type,
     notificationId,
-  }: AlertEvent): Promise<void> {
+  }: NotificationEvent): Promise<void> {
     const alert = parseAlertId(notificationId);
     if (!alert) {
       return;
@@ -132,7 +147,7 @@ export class AlertService {
   }
 
   private async applyEvent(
-    type: AlertEvent['type'],
+    type: NotificationEvent['type'],
     { locationId, occurrenceStart }: AlertKey
   ): Promise<void> {
     const location = this.store.getState().records.get(locationId)?.location;

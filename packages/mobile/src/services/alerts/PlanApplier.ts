@@ -9,7 +9,7 @@ import { isAlertNeeded } from '../../domain/alerts/alertOccurrences';
 import type { PlannedAlert } from '../../domain/alerts/scheduledAlert';
 import { SECOND_MS } from '../../domain/time';
 import type { StoreState } from '../../store/Store';
-import type { SchedulerSnapshot } from './alertHistory';
+import type { SchedulerSnapshot } from './schedulerSnapshot';
 
 export interface ApplyResult {
   /** The planned alerts that the OS holds. */
@@ -52,15 +52,17 @@ export class PlanApplier {
         id !== TEST_NOTIFICATION_ID
     );
 
+    this.pruneCache(pendingIds);
+
     // Cancel first: iOS discards pending notifications beyond 64.
     const cancelResults = await Promise.allSettled(
       staleIds.map(id => this.adapters.alertScheduler.cancel(id))
     );
+    const notifications = isPermissionGranted
+      ? this.createNotifications(alerts, storeState)
+      : [];
     const scheduleResults = await Promise.all(
-      (isPermissionGranted
-        ? this.createNotifications(alerts, storeState)
-        : []
-      ).map(notification =>
+      notifications.map(notification =>
         this.ensureScheduled(notification, pendingIds.has(notification.id))
       )
     );
@@ -75,6 +77,14 @@ export class PlanApplier {
       cancelResults.some(({ status }) => status === 'rejected') ||
       scheduleResults.includes(false);
     return { acceptedIds, overdueIds, hasError };
+  }
+
+  private pruneCache(pendingIds: ReadonlySet<string>): void {
+    for (const id of this.contentCache.keys()) {
+      if (!pendingIds.has(id)) {
+        this.contentCache.delete(id);
+      }
+    }
   }
 
   private createNotifications(

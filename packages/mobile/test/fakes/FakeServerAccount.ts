@@ -4,7 +4,6 @@ import {
   MAX_LOCATION_COUNT,
   MAX_SYNC_RECORD_COUNT,
 } from '../../src/domain/limits';
-import { getNextUpdatedAt } from '../../src/domain/location';
 import type { RemoteLocation } from '../../src/domain/sync/remoteLocation';
 import { TOMBSTONE_RETENTION_MS } from '../../src/domain/sync/tombstones';
 
@@ -143,10 +142,9 @@ export class FakeServerAccount {
     ) {
       return { ...row.location };
     }
-    const now = new Date(this.clock.getNow().getTime() + REQUEST_LATENCY_MS);
-    const limit = row
-      ? getNextUpdatedAt(row.location.updatedAt, now)
-      : now.toISOString();
+    const nowMs = this.clock.getNow().getTime() + REQUEST_LATENCY_MS;
+    const minimumMs = row ? Date.parse(row.location.updatedAt) + 1 : 0;
+    const limit = new Date(Math.max(nowMs, minimumMs)).toISOString();
     if (upload.updatedAt <= limit) {
       this.putLocation(upload, row?.unclampedUpdatedAt);
       return upload;

@@ -7,7 +7,12 @@ import type { Store } from '../../store/Store';
 import { discardToken, runWithSession } from '../sync/session';
 import type { SyncService } from '../sync/SyncService';
 import { updateAndDeletePhotos } from '../sync/updateAndDeletePhotos';
-import { getErasureChanges, getSyncResetChanges } from './localDataChanges';
+import {
+  eraseUnreferencedData,
+  getErasureChanges,
+  getSyncResetChanges,
+} from './localData';
+import { runCeremony } from './runCeremony';
 import { getSignInErrorReason, SignInError } from './SignInError';
 
 export type SignInResult = 'signedIn' | 'cancelled' | 'accountChanged';
@@ -53,7 +58,7 @@ export class AccountService {
       throw new SignInError('offline');
     }
     try {
-      const session = await this.runCeremony(ceremony);
+      const session = await runCeremony(ceremony, this.adapters);
       const { account, locations } = this.store.getState();
       if (
         account &&
@@ -123,7 +128,7 @@ export class AccountService {
    * has only local data, so `keepLocations` rejects: nothing would be deleted.
    */
   async deleteData({ keepLocations }: LocalDataOptions): Promise<void> {
-    const { apiClient, tokenStorage } = this.adapters;
+    const { apiClient, photoStorage, tokenStorage } = this.adapters;
     if (this.store.getState().account?.signedIn) {
       await runWithSession(this.store, tokenStorage, ({ token }) =>
         apiClient.deleteAccount(token)
@@ -134,24 +139,12 @@ export class AccountService {
     await this.removeAccount({ keepLocations });
     await discardToken(tokenStorage);
     if (!keepLocations) {
-      await this.store.eraseUnreadableData();
-      await this.store.update(() => ({ hasUnreadableDataNotice: false }));
+      await eraseUnreferencedData(this.store, photoStorage);
     }
   }
 
   dismissSessionExpiry(): Promise<void> {
     return this.updateAccount({ isSessionExpired: false });
-  }
-
-  private async runCeremony(ceremony: Ceremony): Promise<SessionResponse> {
-    const { apiClient, passkeyProvider } = this.adapters;
-    const { challengeId, options } =
-      await apiClient.getPasskeyOptions(ceremony);
-    const credential =
-      ceremony === 'registration'
-        ? await passkeyProvider.createCredential(options)
-        : await passkeyProvider.getCredential(options);
-    return apiClient.verifyPasskey({ challengeId, credential });
   }
 
   private async startSession({

@@ -1,0 +1,3 @@
+// Installs crypto.getRandomValues, which uuid needs and Hermes lacks.
+import 'react-native-get-random-values';
+import './src/main';

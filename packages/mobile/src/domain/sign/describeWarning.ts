@@ -17,14 +17,20 @@ export function describeWarning(warning: WarningCause): string {
       return `We didn’t understand “${warning.text}”.`;
     case 'unsupportedWording':
       return `We can’t turn “${warning.text}” into a schedule.`;
+    case 'ambiguousRange':
+      return `“${warning.text}” could be a list or a range.`;
+    case 'ambiguousException':
+      return `“${warning.text}” could be when parking is allowed.`;
     case 'ambiguousSign':
-      return 'This schedule may belong to another sign on the pole.';
+      return 'We aren’t sure that this is the sweeping sign.';
     case 'ambiguousGrouping':
       return 'We had to guess which days go with which times.';
     case 'missingDays':
       return 'We found a time but not its days.';
     case 'missingTime':
-      return 'We found days but not their time.';
+      return 'We couldn’t read the time.';
+    case 'missingWeeks':
+      return 'We couldn’t read which weeks of the month.';
     case 'weekdayMismatch':
       return `${formatSweepDate(warning.date)} doesn’t match the weekday on the sign.`;
     case 'pastDate':

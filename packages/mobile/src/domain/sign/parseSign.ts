@@ -1,30 +1,29 @@
 import { MAX_RECOGNIZED_TEXT_LENGTH } from '../limits';
+import { DAY_MS } from '../time';
+import { arrangeBlocks } from './layout/arrangeBlocks';
+import { splitLines } from './layout/splitLines';
+import { readPhrases } from './phrases/readPhrases';
 import type { RecognizedLine } from './recognizedLine';
+import { finalizeRules } from './rules/finalizeRules';
+import { selectSigns } from './rules/selectSigns';
+import { splitSigns } from './rules/splitSigns';
 import type { SignReading } from './signReading';
+import { tokenize } from './tokens/tokenize';
 
-const WEEKDAY_PREFIXES = ['MON', 'TUE', 'WED', 'THU', 'FRI', 'SAT', 'SUN'];
-const WEEKDAY =
-  /\b(MON|TUE|WED|THU|FRI|SAT|SUN)(?:S|NES|RS?|UR)?(?:DAYS?)?\b/gi;
-const ORDINAL = /\b([1-5])(?:ST|ND|RD|TH)\b/gi;
-const TIME_RANGE =
-  /\b(1[0-2]|\d)(?::([0-5]\d))? ?([AP])M ?(?:-|TO)? ?(1[0-2]|\d)(?::([0-5]\d))? ?([AP])M/i;
-
-function formatTime(hour = '', minute = '00', meridiem = ''): string {
-  const hourOfDay = (Number(hour) % 12) + (/P/i.test(meridiem) ? 12 : 0);
-  return `${String(hourOfDay).padStart(2, '0')}:${minute}`;
-}
-
-/** Reads the sweeping rules from a sign's recognized lines. */
+/**
+ * Reads the sweeping rules from the recognized text of a sign or a whole pole.
+ * The device's local date at `now` resolves dates without a year and decides
+ * whether a date has passed. docs/sign-wording.md describes the stages.
+ */
 export function parseSign(
   lines: RecognizedLine[],
   now: Date = new Date()
 ): SignReading {
-  void now;
-  const texts = lines
-    .flatMap(line => line.text.split(/[\r\n]/))
-    .filter(text => text.trim());
-  const text = texts.join('\n');
-  if (text.length > MAX_RECOGNIZED_TEXT_LENGTH) {
+  const singleLines = splitLines(lines);
+  if (
+    singleLines.map(line => line.text).join('\n').length >
+    MAX_RECOGNIZED_TEXT_LENGTH
+  ) {
     return {
       rules: [],
       warnings: [{ kind: 'textTooLong', ruleId: null }],
@@ -32,36 +31,28 @@ export function parseSign(
       hasOtherSigns: false,
     };
   }
-  const range = TIME_RANGE.exec(text);
-  const weekdays = [...text.matchAll(WEEKDAY)].map(
-    ([, prefix = '']) => WEEKDAY_PREFIXES.indexOf(prefix.toUpperCase()) + 1
-  );
-  const hasRule = range !== null && weekdays.length > 0;
+
+  const today =
+    Date.UTC(now.getFullYear(), now.getMonth(), now.getDate()) / DAY_MS;
+  const blocks = arrangeBlocks(singleLines);
+  let firstLineIndex = 0;
+  const signs = blocks.flatMap(texts => {
+    const tokens = tokenize(texts, firstLineIndex);
+    firstLineIndex += texts.length;
+    return splitSigns(readPhrases(tokens, today));
+  });
+  const selection = selectSigns(signs, today);
+  const { rules, warnings, scheduleLineIndexes } = finalizeRules(selection);
+
   return {
-    rules: hasRule
-      ? [
-          {
-            id: 'rule-1',
-            weekdays,
-            weeksOfMonth: [...text.matchAll(ORDINAL)].map(([, week]) =>
-              Number(week)
-            ),
-            startTime: formatTime(range[1], range[2], range[3]),
-            endTime: formatTime(range[4], range[5], range[6]),
-            months: [],
-            side: 'unknown',
-            excludeHolidays: false,
-            sweepDates: [],
-          },
-        ]
-      : [],
-    warnings: [],
-    lines: texts.map(line => ({
-      text: line,
-      isSchedule:
-        hasRule &&
-        [WEEKDAY, TIME_RANGE].some(pattern => line.search(pattern) >= 0),
-    })),
-    hasOtherSigns: false,
+    rules,
+    warnings,
+    lines: blocks
+      .flat()
+      .map((text, index) => ({
+        text,
+        isSchedule: scheduleLineIndexes.has(index),
+      })),
+    hasOtherSigns: selection.hasOtherSigns,
   };
 }

@@ -8,10 +8,13 @@ export type WarningCause =
   | { kind: 'unusualTime'; startTime: string; endTime: string }
   | { kind: 'unparsedText'; text: string }
   | { kind: 'unsupportedWording'; text: string }
+  | { kind: 'ambiguousRange'; text: string }
+  | { kind: 'ambiguousException'; text: string }
   | { kind: 'ambiguousSign' }
   | { kind: 'ambiguousGrouping' }
   | { kind: 'missingDays' }
   | { kind: 'missingTime' }
+  | { kind: 'missingWeeks' }
   | { kind: 'weekdayMismatch'; date: string }
   | { kind: 'pastDate'; date: string }
   | { kind: 'tooManyRules' }

@@ -1,0 +1,109 @@
+import {
+  getValue,
+  hasKind,
+  type PrintedDate,
+  type Token,
+} from '../tokens/token';
+import type { Match, PhraseMatch } from './phrase';
+import { countDaysBetween, readPrintedDate } from './printedDate';
+import {
+  expandCyclicRange,
+  expandList,
+  readConnector,
+  readList,
+  readValueList,
+  sortUnique,
+} from './readList';
+
+// A shorter range is a run of dated sweeps.
+const MIN_SEASON_DAY_COUNT = 27;
+const MIN_SEASON_DAY_COUNT_WITH_YEAR = 60;
+const MIN_SEASON_DAY_COUNT_WITHOUT_DASH = 85;
+
+interface Season {
+  months: number[];
+  isDashMissing: boolean;
+}
+
+/** Reads "APR 1 - NOV 30", "4/1-11/30", "APRIL THRU NOVEMBER" or "APR, JUL & OCT". */
+export function readSeason(
+  tokens: Token[],
+  startIndex: number
+): PhraseMatch | null {
+  const { value: items, nextIndex } = readList(
+    tokens,
+    startIndex,
+    index => readDateRange(tokens, index) ?? readMonthList(tokens, index)
+  );
+  if (items.length === 0) {
+    return null;
+  }
+  const months = sortUnique(items.flatMap(item => item.value.months));
+  return {
+    value: [{ kind: 'season', months: months.length === 12 ? [] : months }],
+    nextIndex,
+    warningKind: items.some(item => item.value.isDashMissing)
+      ? 'ambiguousRange'
+      : undefined,
+  };
+}
+
+function readDateRange(tokens: Token[], index: number): Match<Season> | null {
+  const start = readPrintedDate(tokens, index);
+  if (!start) {
+    return null;
+  }
+  const connector = readConnector(
+    tokens,
+    start.nextIndex,
+    hasKind(tokens[index - 1], 'between')
+  );
+  const end =
+    readPrintedDate(tokens, connector.nextIndex) ??
+    readMonthEnd(tokens, connector.nextIndex);
+  if (!end || connector.value === 'and') {
+    return null;
+  }
+  const isDashMissing = connector.value === 'none';
+  const isReversed =
+    start.value.month === end.value.month && start.value.day > end.value.day;
+  if (
+    isReversed ||
+    countDaysBetween(start.value, end.value) <
+      getMinDayCount(end.value, isDashMissing)
+  ) {
+    return null;
+  }
+  const months = expandCyclicRange(start.value.month, end.value.month, 12);
+  return { value: { months, isDashMissing }, nextIndex: end.nextIndex };
+}
+
+function getMinDayCount(end: PrintedDate, isDashMissing: boolean): number {
+  if (isDashMissing) {
+    return MIN_SEASON_DAY_COUNT_WITHOUT_DASH;
+  }
+  return end.year ? MIN_SEASON_DAY_COUNT_WITH_YEAR : MIN_SEASON_DAY_COUNT;
+}
+
+/** Reads the NOV of "APR 15 - NOV". */
+function readMonthEnd(
+  tokens: Token[],
+  index: number
+): Match<PrintedDate> | null {
+  const month = getValue(tokens[index], 'month');
+  return month ? { value: { month, day: 28 }, nextIndex: index + 1 } : null;
+}
+
+/** One month alone is not a season: it may be a name or half of a misread range. */
+function readMonthList(tokens: Token[], index: number): Match<Season> | null {
+  const { value: items, nextIndex } = readValueList(tokens, index, 'month');
+  const [first, second] = items;
+  if (!first || !second) {
+    return null;
+  }
+  const isDashMissing = items.length === 2 && second.connector === 'none';
+  const months = isDashMissing
+    ? expandCyclicRange(first.value, second.value, 12)
+    : expandList(items, 12);
+  return { value: { months, isDashMissing }, nextIndex };
+}

@@ -1,0 +1,81 @@
+import { quoteExcerpt } from '../excerpt';
+import { filterPhrases, type Phrase, type PhraseOf } from '../phrases/phrase';
+import type { WarningCause } from '../signReading';
+import type { RuleDraft } from './ruleDraft';
+
+const MODIFIER_KINDS = ['weeks', 'season', 'side', 'holidays'] as const;
+
+type Modifier = PhraseOf<(typeof MODIFIER_KINDS)[number]>;
+
+/**
+ * Applies a sign's weeks, seasons, sides and holiday wording to its `drafts`.
+ * For each kind, the first occurrence shows whether the sign prints it before or
+ * after the rules that it governs. Returns warnings for the unused modifiers.
+ */
+export function applyModifiers(
+  drafts: RuleDraft[],
+  phrases: Phrase[]
+): WarningCause[] {
+  const indexesByPhrase = new Map(
+    phrases.map((phrase, index) => [phrase, index])
+  );
+  const getIndex = (phrase: Phrase): number => indexesByPhrase.get(phrase) ?? 0;
+  const spans = drafts.map(draft => {
+    const indexes = draft.ownPhrases.map(getIndex);
+    return { draft, start: Math.min(...indexes), end: Math.max(...indexes) };
+  });
+  const firstSpan = spans[0];
+  const lastSpan = spans.at(-1);
+  if (!firstSpan || !lastSpan) {
+    return [];
+  }
+
+  return MODIFIER_KINDS.flatMap(kind => {
+    const modifiers: Modifier[] = filterPhrases(phrases, kind);
+    const indexes = modifiers.map(getIndex);
+    const isPrefix = indexes.some(index => index < firstSpan.end);
+    const isScopeAmbiguous =
+      kind !== 'side' &&
+      modifiers.length !== drafts.length &&
+      indexes.some(index => index > firstSpan.start && index < lastSpan.end);
+
+    const unusedModifiers = new Set(modifiers);
+    for (const { draft, start, end } of spans) {
+      const modifier = isPrefix
+        ? modifiers.filter(phrase => getIndex(phrase) < end).at(-1)
+        : modifiers.find(phrase => getIndex(phrase) > start);
+      if (modifier && applyModifier(draft.rule, modifier)) {
+        draft.phrases.push(modifier);
+        unusedModifiers.delete(modifier);
+      }
+      if (isScopeAmbiguous) {
+        draft.warnings.push({ kind: 'ambiguousGrouping' });
+      }
+    }
+    return [...unusedModifiers].map(modifier =>
+      quoteExcerpt('unparsedText', modifier)
+    );
+  });
+}
+
+/** Returns false when `modifier` conflicts with the days of `rule`. */
+function applyModifier(rule: RuleDraft['rule'], modifier: Modifier): boolean {
+  const isDated = rule.sweepDates.length > 0;
+  switch (modifier.kind) {
+    case 'weeks':
+      if (isDated || rule.weeksOfMonth.length > 0) {
+        return false;
+      }
+      rule.weeksOfMonth = modifier.weeksOfMonth;
+      return true;
+    case 'season':
+      rule.months = isDated ? [] : modifier.months;
+      return !isDated;
+    case 'side':
+      rule.side = modifier.side;
+      return true;
+    case 'holidays':
+      rule.excludeHolidays = modifier.excludeHolidays;
+      return true;
+  }
+}

@@ -1,0 +1,121 @@
+import { MAX_RULE_COUNT } from '../../limits';
+import { mergeExcerpts, quoteExcerpt } from '../excerpt';
+import { filterPhrases, type Phrase } from '../phrases/phrase';
+import type { WarningCause } from '../signReading';
+import { isUnusuallyLong } from '../timeRange';
+import { applyModifiers } from './applyModifiers';
+import { findUnreadText } from './findUnreadText';
+import { groupClauses } from './groupClauses';
+import { resolveDays } from './resolveDays';
+import type { DraftReading, RuleDraft } from './ruleDraft';
+import { hasPhrase, type Sign } from './splitSigns';
+
+const SATURDAY = 6;
+/** Bounds the product of days and times in repetitive text. */
+const MAX_CLAUSE_LENGTH = MAX_RULE_COUNT + 1;
+
+/** Builds the rules that `sign` would give as a sweeping sign. */
+export function buildRules(sign: Sign, today: number): DraftReading {
+  const warnings = findUnreadText(sign.phrases);
+  // Without its date, "WED APR 31" would become a weekly rule.
+  if (hasPhrase(sign, 'invalidDate')) {
+    return { drafts: [], warnings };
+  }
+
+  const drafts: RuleDraft[] = [];
+  const clauses = groupClauses(sign.phrases);
+  for (const clause of clauses) {
+    const exception = findLeadingException(clause);
+    const excludesWorkday = exception?.some(weekday => weekday < SATURDAY);
+    if (exception && (excludesWorkday || !hasPhrase(sign, 'sweeping'))) {
+      warnings.push(
+        quoteExcerpt(
+          excludesWorkday ? 'unsupportedWording' : 'ambiguousException',
+          mergeExcerpts(clause)
+        )
+      );
+    }
+    if (excludesWorkday) {
+      continue;
+    }
+    const clauseDrafts =
+      clause.length > MAX_CLAUSE_LENGTH ? [] : buildClauseRules(clause, today);
+    if (clauseDrafts.length === 0) {
+      warnings.push(describeEmptyClause(clause, clauses.length));
+    }
+    drafts.push(...clauseDrafts);
+  }
+
+  if (drafts.length > MAX_RULE_COUNT) {
+    drafts.length = MAX_RULE_COUNT;
+    warnings.unshift({ kind: 'tooManyRules' });
+  }
+  return {
+    drafts,
+    warnings: [...warnings, ...applyModifiers(drafts, sign.phrases)],
+  };
+}
+
+/**
+ * Returns the excepted weekdays of "EXCEPT THURSDAY 9AM-3PM", whose time may be
+ * when parking is allowed.
+ */
+function findLeadingException([first, ...rest]: Phrase[]):
+  number[] | undefined {
+  return first?.kind === 'exceptDays' &&
+    rest.length > 0 &&
+    rest.every(phrase => phrase.kind === 'timeRange')
+    ? first.weekdays
+    : undefined;
+}
+
+function buildClauseRules(clause: Phrase[], today: number): RuleDraft[] {
+  const times = filterPhrases(clause, 'timeRange');
+  const selections = resolveDays(clause, today);
+  const dayCount = selections.flatMap(({ fields }) => [
+    ...fields.weekdays,
+    ...fields.sweepDates,
+  ]).length;
+  // "MON THU / 8-10AM 1-3PM" may be a table with one column for each day.
+  const isPossiblyTable = times.length > 1 && dayCount > 1;
+
+  return selections.flatMap(days =>
+    times.map((time): RuleDraft => {
+      const warnings = [...days.warnings];
+      if (isPossiblyTable) {
+        warnings.push({ kind: 'ambiguousGrouping' });
+      }
+      if (isUnusuallyLong(time.range)) {
+        warnings.push({ kind: 'unusualTime', ...time.range });
+      }
+      const phrases = [...days.phrases, time];
+      const dayOwnPhrases = selections.length > 1 ? days.phrases : phrases;
+      return {
+        rule: {
+          ...days.fields,
+          ...time.range,
+          months: [],
+          side: 'unknown',
+          excludeHolidays: false,
+        },
+        phrases,
+        ownPhrases: times.length > 1 ? [time] : [...dayOwnPhrases],
+        warnings,
+      };
+    })
+  );
+}
+
+function describeEmptyClause(
+  clause: Phrase[],
+  clauseCount: number
+): WarningCause {
+  const timeCount = filterPhrases(clause, 'timeRange').length;
+  if (clauseCount === 1 && timeCount === 0) {
+    return { kind: 'missingTime' };
+  }
+  if (clauseCount === 1 && timeCount === clause.length) {
+    return { kind: 'missingDays' };
+  }
+  return quoteExcerpt('unparsedText', mergeExcerpts(clause));
+}

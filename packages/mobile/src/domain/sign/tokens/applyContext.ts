@@ -1,0 +1,117 @@
+import { formatWeekOfMonth } from '../../format/formatRule';
+import { replaceWord } from './matchWords';
+import { getValue, hasKind, type Token } from './token';
+
+/** `getToken` takes an offset from `token`. Earlier tokens are already resolved. */
+type ContextRule = (
+  token: Token,
+  getToken: (offset: number) => Token | undefined
+) => Token | null;
+
+/** "MON 8 THU" */
+const resolveMisreadAmpersand: ContextRule = (token, getToken) =>
+  token.text === '8' &&
+  hasKind(getToken(-1), 'weekday', 'ordinal') &&
+  getToken(-1)?.kind === getToken(1)?.kind
+    ? replaceWord(token, { value: { kind: 'and' }, spelling: '&' })
+    : null;
+
+/** "WEEKS 1 & 3", "2 & 4TH MON" */
+const resolveWeekNumber: ContextRule = (token, getToken) => {
+  if (token.kind !== 'number' || !isWeekNumber(token)) {
+    return null;
+  }
+  const ordinal = { kind: 'ordinal', value: token.value } as const;
+  const continuesList =
+    hasKind(getToken(-1), 'and', 'separator') &&
+    hasKind(getToken(-2), 'ordinal') &&
+    !hasKind(getToken(1), 'dash', 'through');
+  if (continuesList || hasKind(getToken(-1), 'week')) {
+    return { ...token, ...ordinal };
+  }
+  const startsList =
+    hasKind(getToken(1), 'and', 'separator') &&
+    isWeekNumber(getToken(2)) &&
+    !hasKind(getToken(-1), 'month', 'dash', 'through');
+  return startsList
+    ? replaceWord(token, {
+        value: ordinal,
+        spelling: formatWeekOfMonth(token.value).toUpperCase(),
+      })
+    : null;
+};
+
+/** "3RD AVE" is not week 3. */
+const resolveStreetName: ContextRule = (token, getToken) =>
+  token.kind === 'ordinal' &&
+  hasKind(getToken(1), 'street') &&
+  !hasKind(getToken(-1), 'month')
+    ? { ...token, kind: 'unknown' }
+    : null;
+
+/** "AMBULETTES ONLY" reserves the curb, whereas "TUESDAY ONLY" does not. */
+const resolveOnly: ContextRule = (token, getToken) =>
+  token.kind === 'only' && hasKind(getToken(-1), 'unknown')
+    ? { ...token, kind: 'restriction' }
+    : null;
+
+/** "ODD TUESDAYS" is not a side of the street. */
+const resolveParity: ContextRule = (token, getToken) => {
+  const nextToken = getToken(1);
+  return ['ODD', 'EVEN'].includes(token.text) &&
+    nextToken?.text.endsWith('DAYS')
+    ? { ...token, kind: 'unsupported', text: `${token.text} ${nextToken.text}` }
+    : null;
+};
+
+/** A numeric date away from the schedule may be the sign's print date: "REV 2/09". */
+const resolveIsolatedDate: ContextRule = (token, getToken) => {
+  const isInSchedule = (offset: number): boolean =>
+    hasKind(
+      getToken(offset),
+      'weekday',
+      'timeRange',
+      'date',
+      'and',
+      'separator',
+      'dash',
+      'through'
+    );
+  if (token.kind !== 'date' || isInSchedule(-1) || isInSchedule(1)) {
+    return null;
+  }
+  return hasKind(getToken(-1), 'unknown')
+    ? { ...token, kind: 'unknown' }
+    : { ...token, warnings: [{ kind: 'ambiguousGrouping' }] };
+};
+
+const CONTEXT_RULES = [
+  resolveIsolatedDate,
+  resolveMisreadAmpersand,
+  resolveWeekNumber,
+  resolveStreetName,
+  resolveOnly,
+  resolveParity,
+];
+
+/** Reclassifies the tokens whose meaning depends on adjacent ones. */
+export function applyContext(tokens: Token[]): Token[] {
+  const resolvedTokens = [...tokens];
+  tokens.forEach((token, index) => {
+    const getToken = (offset: number): Token | undefined =>
+      resolvedTokens[index + offset];
+    for (const resolveToken of CONTEXT_RULES) {
+      const resolvedToken = resolveToken(token, getToken);
+      if (resolvedToken) {
+        resolvedTokens[index] = resolvedToken;
+        break;
+      }
+    }
+  });
+  return resolvedTokens;
+}
+
+function isWeekNumber(token: Token | undefined): boolean {
+  const value = getValue(token, 'number', 'ordinal') ?? 0;
+  return value >= 1 && value <= 5;
+}

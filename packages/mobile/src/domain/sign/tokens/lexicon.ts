@@ -1,0 +1,148 @@
+// Indexes the vocabulary for exact, prefix and approximate lookups.
+
+import { distance } from 'fastest-levenshtein';
+import moment from 'moment-timezone';
+import {
+  GRAMMAR_WORDS,
+  LABEL_WORDS,
+  MONTH_WORDS,
+  ORDINAL_WORDS,
+  SIDE_WORDS,
+  WEEKDAY_SET_WORDS,
+  WEEKDAY_WORDS,
+} from '../vocabulary';
+import { foldHomoglyphs } from './homoglyphs';
+import { hasKind, type TokenValue } from './token';
+
+const ABBREVIATION_LENGTH = 3;
+/** An entry of this length tolerates two edits; a shorter one, one edit. */
+const LONG_WORD_LENGTH = 7;
+
+export interface Entry {
+  spelling: string;
+  /** `spelling` without spaces. */
+  key: string;
+  /** Synonyms share one object. */
+  value: TokenValue;
+}
+
+const entries = listDefinitions().flatMap(([value, words]) =>
+  words.split(',').map((word): Entry => {
+    const spelling = word.trim();
+    return { spelling, key: spelling.replaceAll(' ', ''), value };
+  })
+);
+const entriesByKey = new Map(entries.map(entry => [entry.key, entry]));
+const entriesByFoldedKey = new Map(
+  entries.map(entry => [foldHomoglyphs(entry.key), entry])
+);
+const keyPrefixes = new Set(
+  entries.flatMap(({ key }) =>
+    Array.from(key, (_, index) => key.slice(0, index + 1))
+  )
+);
+
+export function findEntry(key: string): Entry | undefined {
+  return entriesByKey.get(key);
+}
+
+export function isKeyPrefix(text: string): boolean {
+  return keyPrefixes.has(text);
+}
+
+/** Finds the entry that differs from `text` in homoglyphs at most: "0CT", "IST". */
+export function findHomoglyphEntry(text: string): Entry | undefined {
+  return entriesByFoldedKey.get(foldHomoglyphs(text));
+}
+
+/** Returns the nearest entries within the edit limit, one for each meaning. */
+export function findNearestEntries(text: string): Entry[] {
+  let nearestEntries: Entry[] = [];
+  let nearestDistance = Infinity;
+  for (const entry of entries) {
+    const editLimit = getEditLimit(text, entry);
+    if (
+      editLimit === 0 ||
+      Math.abs(entry.key.length - text.length) > editLimit
+    ) {
+      continue;
+    }
+    const editCount = distance(text, entry.key);
+    if (editCount > editLimit || editCount > nearestDistance) {
+      continue;
+    }
+    if (editCount < nearestDistance) {
+      nearestEntries = [];
+      nearestDistance = editCount;
+    }
+    if (!nearestEntries.some(({ value }) => value === entry.value)) {
+      nearestEntries.push(entry);
+    }
+  }
+  return nearestEntries;
+}
+
+function getEditLimit(text: string, { key, value }: Entry): number {
+  const shorterLength = Math.min(text.length, key.length);
+  if (shorterLength < ABBREVIATION_LENGTH) {
+    return 0;
+  }
+  if (shorterLength === ABBREVIATION_LENGTH) {
+    // Most three-letter strings are one edit from some entry.
+    return hasKind(value, 'weekday', 'month', 'ordinal') ? 1 : 0;
+  }
+  return key.length >= LONG_WORD_LENGTH ? 2 : 1;
+}
+
+type Definition = [value: TokenValue, words: string];
+
+function listDefinitions(): Definition[] {
+  const keywords = Object.entries({ ...LABEL_WORDS, ...GRAMMAR_WORDS });
+  const numericOrdinals = Array.from(
+    { length: 31 },
+    (_, index): [number, string] => [
+      index + 1,
+      moment
+        .localeData('en')
+        .ordinal(index + 1)
+        .toUpperCase(),
+    ]
+  );
+  return [
+    ...WEEKDAY_WORDS.map((words, index): Definition => [
+      { kind: 'weekday', value: index + 1 },
+      words,
+    ]),
+    ...WEEKDAY_SET_WORDS.map(([weekdays, words]): Definition => [
+      { kind: 'weekdaySet', weekdays },
+      words,
+    ]),
+    ...MONTH_WORDS.map((words, index): Definition => [
+      { kind: 'month', value: index + 1 },
+      words,
+    ]),
+    // THE is not an entry by itself, because it is one edit from TUE and THU.
+    ...[...ORDINAL_WORDS, ...numericOrdinals].map(
+      ([value, word]): Definition => [
+        { kind: 'ordinal', value },
+        `${word}, THE ${word}`,
+      ]
+    ),
+    ...SIDE_WORDS.map(([side, words]): Definition => [
+      { kind: 'side', side },
+      words,
+    ]),
+    ...keywords.map(([kind, words]): Definition => [
+      { kind } as TokenValue,
+      words,
+    ]),
+    [
+      { kind: 'time', time: { hour: 12, minute: 0, notation: 'PM' } },
+      'NOON, 12 NOON',
+    ],
+    [
+      { kind: 'time', time: { hour: 12, minute: 0, notation: 'AM' } },
+      'MIDNIGHT, 12 MIDNIGHT',
+    ],
+  ];
+}

@@ -1,0 +1,23 @@
+const ACCENT_OR_INVISIBLE =
+  /[\u0300-\u036f]|[\u00ad\u200b-\u200f\u2060\ufeff]/g;
+const APOSTROPHE = /['`‘’]/g;
+const DASHES = /[-\u2010-\u2015\u2043\u2212\u2500\u30fc\u4e00~=_]+/g;
+const STROKE_IN_NUMBER = /[|!](?=\d|[AP]M)/g;
+const COLON_VARIANT = /(\d)[.;](?=[0-5]\d)/g;
+const LIST_PUNCTUATION = /[,;•·]/g;
+const OTHER_CHARACTERS = /[^A-Z0-9:,/&+-]+/g;
+
+/** Reduces `text` to upper-case ASCII letters, digits, ":,/&+-" and single spaces. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toUpperCase()
+    .replace(ACCENT_OR_INVISIBLE, '')
+    .replace(APOSTROPHE, '')
+    .replace(DASHES, '-')
+    .replace(STROKE_IN_NUMBER, 'I')
+    .replace(COLON_VARIANT, '$1:')
+    .replace(LIST_PUNCTUATION, ',')
+    .replace(OTHER_CHARACTERS, ' ')
+    .trim();
+}

@@ -11,8 +11,8 @@ interface Row {
   location: RemoteLocation;
   revision: number;
   receivedAtMs: number;
-  /** The uploaded `updatedAt` of the last clamped write, which identifies its retry. */
-  unclampedUpdatedAt?: string;
+  /** The uploaded `updatedAt` of each clamped write, which identifies its retry. */
+  unclampedTimes: string[];
 }
 
 interface Cursor {
@@ -47,13 +47,13 @@ export class FakeServerAccount {
   }
 
   /** Stores `location` as it is, with no validation, comparison or clamping. */
-  putLocation(location: RemoteLocation, unclampedUpdatedAt?: string): void {
+  putLocation(location: RemoteLocation, unclampedTimes: string[] = []): void {
     this.revision += 1;
     this.rows.set(location.id, {
       location,
       revision: this.revision,
       receivedAtMs: this.clock.getNow().getTime(),
-      unclampedUpdatedAt,
+      unclampedTimes,
     });
   }
 
@@ -138,7 +138,7 @@ export class FakeServerAccount {
     if (
       row &&
       (upload.updatedAt <= row.location.updatedAt ||
-        upload.updatedAt === row.unclampedUpdatedAt)
+        row.unclampedTimes.includes(upload.updatedAt))
     ) {
       return { ...row.location };
     }
@@ -146,7 +146,7 @@ export class FakeServerAccount {
     const minimumMs = row ? Date.parse(row.location.updatedAt) + 1 : 0;
     const limit = new Date(Math.max(nowMs, minimumMs)).toISOString();
     if (upload.updatedAt <= limit) {
-      this.putLocation(upload, row?.unclampedUpdatedAt);
+      this.putLocation(upload, row?.unclampedTimes);
       return upload;
     }
     const clampTime = (time: string): string => (time > limit ? limit : time);
@@ -156,7 +156,10 @@ export class FakeServerAccount {
       updatedAt: limit,
       deletedAt: upload.deletedAt && clampTime(upload.deletedAt),
     };
-    this.putLocation(clamped, upload.updatedAt);
+    this.putLocation(clamped, [
+      ...(row?.unclampedTimes ?? []),
+      upload.updatedAt,
+    ]);
     return clamped;
   }
 

@@ -15,7 +15,7 @@ export function applyBackgroundChanges(
   changes: BackgroundChanges
 ): LocationRecord {
   let updatedAt = addMillisecond(record.location.updatedAt);
-  if (updatedAt === record.unclampedUpdatedAt) {
+  while (record.unclampedTimes?.includes(updatedAt)) {
     updatedAt = addMillisecond(updatedAt);
   }
   const location = { ...record.location, ...changes, updatedAt };

@@ -10,10 +10,10 @@ export const locationRecordSchema = z.object({
   /** The server has acknowledged some version of the location. */
   hasSynced: z.boolean(),
   /**
-   * The `updatedAt` of the last upload that the server answered with an earlier
-   * record. The server ignores another upload with that time as a retry.
+   * The `updatedAt` of each upload that the server answered with an earlier
+   * record. The server ignores another upload with such a time as a retry.
    */
-  unclampedUpdatedAt: timestampSchema.optional(),
+  unclampedTimes: z.array(timestampSchema).optional(),
 });
 
 export type LocationRecord = z.infer<typeof locationRecordSchema>;

@@ -39,9 +39,9 @@ function mergeRecord(
     return { location, isDirty: false, hasSynced: true };
   }
   const local = record.location;
-  const isLocalLater =
-    Date.parse(local.updatedAt) > Date.parse(remote.updatedAt);
-  if (record.isDirty && isLocalLater) {
+  const isAfterRemote = (time: string): boolean =>
+    Date.parse(time) > Date.parse(remote.updatedAt);
+  if (record.isDirty && isAfterRemote(local.updatedAt)) {
     return { ...record, hasSynced: true };
   }
   const photoLocalUri = isPhotoReplaced(local, remote)
@@ -51,9 +51,9 @@ function mergeRecord(
     location: { ...remote, photoLocalUri },
     isDirty: false,
     hasSynced: true,
-    unclampedUpdatedAt: isLocalLater
-      ? local.updatedAt
-      : record.unclampedUpdatedAt,
+    unclampedTimes: [...(record.unclampedTimes ?? []), local.updatedAt].filter(
+      isAfterRemote
+    ),
   };
 }
 

@@ -5,7 +5,7 @@ import { applyBackgroundChanges } from '../../domain/sync/applyBackgroundChanges
 import type { LocationRecord } from '../../domain/sync/locationRecord';
 import { isTombstone } from '../../domain/sync/tombstones';
 import type { Store } from '../../store/Store';
-import { requireAccount, type Session } from './session';
+import { isCurrentSession, requireAccount, type Session } from './session';
 
 /** One pass over the photos that exist only on the device or only on the server. */
 export class PhotoSync {
@@ -65,31 +65,33 @@ export class PhotoSync {
     const { apiClient, photoStorage } = this.adapters;
     const bytes = await apiClient.downloadPhoto(this.session.token, photoKey);
     const photoLocalUri = await photoStorage.writePhoto(bytes);
-    try {
-      // `photoLocalUri` never syncs, so the record does not become dirty.
-      await this.updateRecord(id, ({ location, ...flags }) =>
-        location.photoRemoteKey === photoKey && location.photoLocalUri === null
-          ? { ...flags, location: { ...location, photoLocalUri } }
-          : null
-      );
-    } finally {
-      const location = this.store.getState().records.get(id)?.location;
-      if (location?.photoLocalUri !== photoLocalUri) {
-        await photoStorage.deletePhoto(photoLocalUri);
-      }
+    // `photoLocalUri` never syncs, so the record does not become dirty.
+    await this.updateRecord(id, ({ location, ...flags }) =>
+      location.photoRemoteKey === photoKey && location.photoLocalUri === null
+        ? { ...flags, location: { ...location, photoLocalUri } }
+        : null
+    );
+    const record = this.store.getState().records.get(id);
+    if (record?.location.photoLocalUri !== photoLocalUri) {
+      await photoStorage.deletePhoto(photoLocalUri);
     }
   }
 
-  /** Skips a record that was deleted during the transfer. */
+  /** Does nothing if the record was deleted or the session ended during the transfer. */
   private updateRecord(
     id: string,
     getUpdatedRecord: (record: LocationRecord) => LocationRecord | null
   ): Promise<void> {
     return this.store.update(state => {
-      requireAccount(state, this.session);
       const record = state.records.get(id);
-      const updatedRecord =
-        record && !isTombstone(record) ? getUpdatedRecord(record) : null;
+      if (
+        !record ||
+        isTombstone(record) ||
+        !isCurrentSession(state.account, this.session.id)
+      ) {
+        return {};
+      }
+      const updatedRecord = getUpdatedRecord(record);
       return updatedRecord ? { upsertedRecords: [updatedRecord] } : {};
     });
   }

@@ -8,10 +8,19 @@ export interface Session {
   token: string;
 }
 
-export class SessionEndedError extends Error {
+class SessionEndedError extends Error {
   constructor() {
     super('The session is not signed in');
   }
+}
+
+export function isCurrentSession(
+  account: Account | null,
+  sessionId: string
+): account is Account {
+  return (
+    account !== null && account.signedIn && account.sessionId === sessionId
+  );
 }
 
 /**
@@ -22,7 +31,7 @@ export function requireAccount(
   { account }: StoreState,
   session: Session
 ): Account {
-  if (!account?.signedIn || account.sessionId !== session.id) {
+  if (!isCurrentSession(account, session.id)) {
     throw new SessionEndedError();
   }
   return account;
@@ -64,7 +73,7 @@ async function expireSession(
   sessionId: string
 ): Promise<void> {
   await store.update(({ account }) =>
-    account?.signedIn && account.sessionId === sessionId
+    isCurrentSession(account, sessionId)
       ? { account: { ...account, signedIn: false, isSessionExpired: true } }
       : {}
   );

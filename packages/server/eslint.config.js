@@ -17,6 +17,8 @@ export default defineConfig(
     languageOptions: { parserOptions: { project: 'tsconfig.build.json' } },
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      // DTO classes only carry a schema; their values are plain objects.
+      '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',
       // A Nest module is an empty class with a decorator.
       '@typescript-eslint/no-extraneous-class': [
         'error',

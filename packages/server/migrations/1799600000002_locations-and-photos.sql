@@ -7,8 +7,8 @@ CREATE TABLE locations (
   -- A validated LocationDto. Sync reads and replaces it as a whole.
   record json NOT NULL,
   photo_key uuid,
-  -- The uploaded updatedAt of the last clamped write, to recognize its retry.
-  unclamped_updated_at text,
+  -- The uploaded updatedAt of recent clamped writes, to recognize their retries.
+  unclamped_times text[] NOT NULL,
   -- When the server received the deletion. NULL for a live location.
   tombstoned_at timestamptz,
   PRIMARY KEY (account_id, id)

@@ -20,7 +20,7 @@ export const Public = Reflector.createDecorator<undefined, boolean>({
 });
 
 export const CurrentSession = createParamDecorator(
-  (_data: unknown, context: ExecutionContext): Session =>
+  (_data: unknown, context): Session =>
     context.switchToHttp().getRequest<AuthenticatedRequest>().session
 );
 

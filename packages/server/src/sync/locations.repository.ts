@@ -8,8 +8,8 @@ const TOMBSTONE_RETENTION = '30 days';
 
 export interface StoredLocation {
   record: LocationDto;
-  /** The uploaded updatedAt of the location's last clamped write. */
-  unclampedUpdatedAt: string | null;
+  /** The uploaded updatedAt of the location's recent clamped writes. */
+  unclampedTimes: string[];
 }
 
 export interface Change {
@@ -35,7 +35,7 @@ export class LocationsRepository {
   ): Promise<StoredLocation[]> {
     const { rows } = await transaction.query<StoredLocation>({
       name: 'find-locations',
-      text: `SELECT record, unclamped_updated_at AS "unclampedUpdatedAt"
+      text: `SELECT record, unclamped_times AS "unclampedTimes"
              FROM locations WHERE account_id = $1 AND id = ANY($2)`,
       values: [accountId, ids],
     });
@@ -63,12 +63,12 @@ export class LocationsRepository {
     writes: StoredLocation[],
     counts: LocationCounts
   ): Promise<void> {
-    const rows = writes.map(({ record, unclampedUpdatedAt }, index) => ({
+    const rows = writes.map(({ record, unclampedTimes }, index) => ({
       id: record.id,
       revision: account.revision + index + 1,
       record,
       photo_key: record.photoRemoteKey,
-      unclamped_updated_at: unclampedUpdatedAt,
+      unclamped_times: unclampedTimes,
       is_tombstone: record.deletedAt !== null,
     }));
     await transaction.query({
@@ -79,18 +79,18 @@ export class LocationsRepository {
                WHERE id = $1
              )
              INSERT INTO locations (account_id, id, revision, record, photo_key,
-                                    unclamped_updated_at, tombstoned_at)
+                                    unclamped_times, tombstoned_at)
              SELECT $1, id, revision, record, photo_key,
-                    unclamped_updated_at, CASE WHEN is_tombstone THEN now() END
+                    unclamped_times, CASE WHEN is_tombstone THEN now() END
              FROM json_to_recordset($2) AS uploads (
                id uuid, revision bigint, record json, photo_key uuid,
-               unclamped_updated_at text, is_tombstone boolean
+               unclamped_times text[], is_tombstone boolean
              )
              ON CONFLICT (account_id, id) DO UPDATE SET
                revision = excluded.revision,
                record = excluded.record,
                photo_key = excluded.photo_key,
-               unclamped_updated_at = excluded.unclamped_updated_at,
+               unclamped_times = excluded.unclamped_times,
                tombstoned_at = excluded.tombstoned_at`,
       values: [
         account.id,

@@ -8,6 +8,7 @@ import type { Upload } from './validate-uploads.js';
 const MAX_LIVE_LOCATIONS = 1_000;
 // Without this limit, tombstones would give an account unbounded storage.
 const MAX_STORED_RECORDS = 10_000;
+const MAX_UNCLAMPED_TIMES = 20;
 
 export interface MergeResult {
   writes: StoredLocation[];
@@ -25,7 +26,7 @@ function isLive(record: LocationDto | undefined): boolean {
 function isWinningWrite(record: LocationDto, stored: StoredLocation): boolean {
   // The retry of a clamped write still carries its future time. Applying it
   // again would undo any edit that was made in between.
-  const isRetry = record.updatedAt === stored.unclampedUpdatedAt;
+  const isRetry = stored.unclampedTimes.includes(record.updatedAt);
   return !isRetry && record.updatedAt > stored.record.updatedAt;
 }
 
@@ -116,18 +117,14 @@ export function mergeUploads(
     result.counts = counts;
 
     const clamped = clampFutureTimes(record, stored?.record, now);
+    let unclampedTimes = stored?.unclampedTimes ?? [];
     if (clamped) {
-      result.writes.push({
-        record: clamped,
-        unclampedUpdatedAt: record.updatedAt,
-      });
+      unclampedTimes = [...unclampedTimes, record.updatedAt].slice(
+        -MAX_UNCLAMPED_TIMES
+      );
       result.corrections.push(clamped);
-    } else {
-      result.writes.push({
-        record,
-        unclampedUpdatedAt: stored?.unclampedUpdatedAt ?? null,
-      });
     }
+    result.writes.push({ record: clamped ?? record, unclampedTimes });
   }
   return result;
 }

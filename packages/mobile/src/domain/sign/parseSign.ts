@@ -47,12 +47,10 @@ export function parseSign(
   return {
     rules,
     warnings,
-    lines: blocks
-      .flat()
-      .map((text, index) => ({
-        text,
-        isSchedule: scheduleLineIndexes.has(index),
-      })),
+    lines: blocks.flat().map((text, index) => ({
+      text,
+      isSchedule: scheduleLineIndexes.has(index),
+    })),
     hasOtherSigns: selection.hasOtherSigns,
   };
 }

@@ -8,8 +8,10 @@ import {
   type FramedLine,
 } from './geometry';
 
-/** In heights of the taller of two consecutive lines. */
+// Vertical gaps, in heights of the taller of two consecutive lines.
+const MAX_GAP_WITHIN_PARAGRAPH = 1.2;
 const MAX_GAP_WITHIN_SIGN = 2;
+
 const MIN_ROW_VERTICAL_OVERLAP = 0.5;
 const MAX_ROW_HORIZONTAL_OVERLAP = 0.3;
 /** Separates three or four adjacent signs, and bounds the recursion. */
@@ -53,9 +55,19 @@ function isRotated(lines: FramedLine[]): boolean {
 
 /** `lines` are sorted from top to bottom. */
 function splitBlocks(lines: FramedLine[], depth: number): FramedLine[][] {
-  return groupConsecutive(lines, isVerticallyNear).flatMap(group =>
-    depth < MAX_COLUMN_DEPTH ? splitColumns(group, depth) : [sortRows(group)]
-  );
+  return splitAtGaps(lines, MAX_GAP_WITHIN_SIGN)
+    .flatMap(splitSchedules)
+    .flatMap(group =>
+      depth < MAX_COLUMN_DEPTH ? splitColumns(group, depth) : [sortRows(group)]
+    );
+}
+
+/** A smaller gap separates signs only if every part has a whole schedule. */
+function splitSchedules(lines: FramedLine[]): FramedLine[][] {
+  const paragraphs = splitAtGaps(lines, MAX_GAP_WITHIN_PARAGRAPH);
+  return paragraphs.length > 1 && paragraphs.every(hasDayAndTime)
+    ? paragraphs
+    : [lines];
 }
 
 function splitColumns(lines: FramedLine[], depth: number): FramedLine[][] {
@@ -90,9 +102,11 @@ function sortRows(lines: FramedLine[]): FramedLine[] {
   );
 }
 
-function isVerticallyNear(upper: FramedLine, lower: FramedLine): boolean {
-  const lineHeight = Math.max(upper.frame.height, lower.frame.height);
-  return lower.frame.top - getBottom(upper) <= MAX_GAP_WITHIN_SIGN * lineHeight;
+function splitAtGaps(lines: FramedLine[], maxGap: number): FramedLine[][] {
+  return groupConsecutive(lines, (upper, lower) => {
+    const lineHeight = Math.max(upper.frame.height, lower.frame.height);
+    return lower.frame.top - getBottom(upper) <= maxGap * lineHeight;
+  });
 }
 
 function isSameRow(a: FramedLine, b: FramedLine): boolean {

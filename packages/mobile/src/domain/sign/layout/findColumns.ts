@@ -1,11 +1,10 @@
-import { hasKind, type Token } from '../tokens/token';
-import { tokenize } from '../tokens/tokenize';
 import {
   getCenterX,
   getHorizontalOverlap,
   getRight,
   type FramedLine,
 } from './geometry';
+import { hasDayAndTime, hasHeading } from './lineWording';
 
 // Gutter widths, in mean line heights.
 const WIDE_GUTTER = 1.5;
@@ -86,9 +85,7 @@ export function classifyColumns({
   if (gutterWidth > MAX_GUTTER_WITHIN_SIGN * meanHeight) {
     return 'separateSigns';
   }
-  const columns = [left, right].map(column =>
-    tokenize(column.map(line => line.text))
-  );
+  const columns = [left, right];
   const areIndependent =
     gutterWidth > WIDE_GUTTER * meanHeight
       ? columns.some(isSelfContained)
@@ -99,23 +96,6 @@ export function classifyColumns({
   return columns.some(hasHeading) ? 'separateSigns' : 'columnsOfOneSign';
 }
 
-function hasHeading(tokens: Token[]): boolean {
-  return tokens.some(token =>
-    hasKind(
-      token,
-      'sweeping',
-      'noParking',
-      'noStopping',
-      'timeLimit',
-      'restriction'
-    )
-  );
-}
-
-function isSelfContained(tokens: Token[]): boolean {
-  return (
-    hasHeading(tokens) ||
-    (tokens.some(token => hasKind(token, 'timeRange')) &&
-      tokens.some(token => hasKind(token, 'weekday', 'weekdaySet')))
-  );
+function isSelfContained(lines: FramedLine[]): boolean {
+  return hasHeading(lines) || hasDayAndTime(lines);
 }

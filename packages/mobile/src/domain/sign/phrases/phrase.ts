@@ -15,7 +15,7 @@ export type PhraseValue =
   | { kind: 'season'; months: number[] }
   | { kind: 'side'; side: StreetSide }
   | { kind: 'holidays'; excludeHolidays: boolean }
-  | { kind: LabelKind | 'unknown' | 'invalidDate' };
+  | { kind: LabelKind | 'invalidDate' };
 
 export type Phrase = PhraseValue & Excerpt;
 export type PhraseOf<Kind> = Extract<Phrase, { kind: Kind }>;

@@ -48,6 +48,31 @@ export function readDates(
   };
 }
 
+/** Reads what is left of the date in "WED APR", "WED 4/1S" or "WED 4-15". */
+export function readDamagedDate(
+  tokens: Token[],
+  index: number
+): PhraseMatch | null {
+  const [first, second, third] = tokens.slice(index, index + 3);
+  if (!hasKind(tokens[index - 1], 'weekday')) {
+    return null;
+  }
+  if (
+    hasKind(first, 'month') &&
+    ![second, third].some(token => hasKind(token, 'dash', 'through'))
+  ) {
+    return { value: [{ kind: 'invalidDate' }], nextIndex: index + 1 };
+  }
+  const isDashedDate =
+    hasKind(second, 'dash') &&
+    hasKind(third, 'number') &&
+    hasKind(tokens[index + 3], 'timeRange');
+  return hasKind(first, 'number', 'unknown') &&
+    (second?.text === '/' || isDashedDate)
+    ? { value: [{ kind: 'invalidDate' }], nextIndex: index + 3 }
+    : null;
+}
+
 /** A date after the first may have its own weekday, or omit its month. */
 function readLaterDate(
   tokens: Token[],

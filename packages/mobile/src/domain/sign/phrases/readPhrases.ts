@@ -1,10 +1,11 @@
 import { mergeExcerpts, quoteExcerpt } from '../excerpt';
-import { resolveTimeRange, type ClockTime } from '../timeRange';
 import { hasKind, type Token } from '../tokens/token';
 import type { Phrase, PhraseMatch, PhraseValue } from './phrase';
-import { readDates } from './readDates';
-import { readDays, readWeeks } from './readDays';
+import { readDamagedDate, readDates } from './readDates';
+import { readDays } from './readDays';
+import { readIncompleteTimeRange } from './readIncompleteTimeRange';
 import { readSeason } from './readSeason';
+import { readDaysWithWeeks, readWeeks } from './readWeeks';
 
 /** Groups tokens into phrases. `today` is an epoch day. */
 export function readPhrases(tokens: Token[], today: number): Phrase[] {
@@ -38,8 +39,10 @@ function readSchedulePhrase(
   return (
     readSeason(tokens, index) ??
     readDates(tokens, index, today) ??
+    readDamagedDate(tokens, index) ??
     readIncompleteTimeRange(tokens, index) ??
     readWeeks(tokens, index) ??
+    readDaysWithWeeks(tokens, index) ??
     readDays(tokens, index)
   );
 }
@@ -57,54 +60,6 @@ function readUnsupportedException(
     ? index + 2
     : readSchedulePhrase(tokens, index + 1, today)?.nextIndex;
   return nextIndex ? { value: [{ kind: 'unsupported' }], nextIndex } : null;
-}
-
-/** Reads "8-10" or "8AM-10", which are times only if they are not part of a date. */
-function readIncompleteTimeRange(
-  tokens: Token[],
-  index: number
-): PhraseMatch | null {
-  const nextIndex = index + 3;
-  const start = getClockTime(tokens[index]);
-  const end = getClockTime(tokens[index + 2]);
-  if (!start || !end || !hasKind(tokens[index + 1], 'dash', 'through')) {
-    return null;
-  }
-  // "CALL 3-1-1"
-  if (
-    hasKind(tokens[nextIndex], 'dash') &&
-    hasKind(tokens[nextIndex + 1], 'number')
-  ) {
-    return { value: [{ kind: 'unknown' }], nextIndex: nextIndex + 2 };
-  }
-  const resolution = resolveTimeRange(start, end);
-  if (!resolution) {
-    return null;
-  }
-  const { range, warnings } = resolution;
-  const { text, warnings: repairs } = mergeExcerpts(
-    tokens.slice(index, nextIndex)
-  );
-  const hasWarning = warnings.length > 0 || repairs.length > 0;
-  return {
-    value: [{ kind: 'timeRange', range }],
-    nextIndex,
-    warnings: hasWarning
-      ? warnings
-      : [{ kind: 'repairedTime', text, ...range }],
-  };
-}
-
-function getClockTime(token: Token | undefined): ClockTime | null {
-  if (token?.kind === 'number' && token.value <= 24) {
-    const hour = token.value;
-    return {
-      hour,
-      minute: 0,
-      notation: hour === 0 || hour > 12 ? '24-hour' : 'unmarked',
-    };
-  }
-  return token?.kind === 'time' ? token.time : null;
 }
 
 /** Converts a token that is not part of a longer phrase. */

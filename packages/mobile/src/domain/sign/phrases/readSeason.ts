@@ -20,6 +20,8 @@ const MIN_SEASON_DAY_COUNT = 27;
 const MIN_SEASON_DAY_COUNT_WITH_YEAR = 60;
 const MIN_SEASON_DAY_COUNT_WITHOUT_DASH = 85;
 
+const SEASON_BOUNDARY_DAYS = [1, 15, 16, 28, 30, 31];
+
 interface Season {
   months: number[];
   isDashMissing: boolean;
@@ -65,6 +67,9 @@ function readDateRange(tokens: Token[], index: number): Match<Season> | null {
     return null;
   }
   const isDashMissing = connector.value === 'none';
+  if (isDashMissing && !isSeasonWithoutDash(tokens, start, end)) {
+    return null;
+  }
   const isReversed =
     start.value.month === end.value.month && start.value.day > end.value.day;
   if (
@@ -76,6 +81,19 @@ function readDateRange(tokens: Token[], index: number): Match<Season> | null {
   }
   const months = expandCyclicRange(start.value.month, end.value.month, 12);
   return { value: { months, isDashMissing }, nextIndex: end.nextIndex };
+}
+
+/** "APR 1 NOV 30" is a season, whereas "APR 8 JUL 22" and longer lists are dates. */
+function isSeasonWithoutDash(
+  tokens: Token[],
+  start: Match<PrintedDate>,
+  end: Match<PrintedDate>
+): boolean {
+  return (
+    [start, end].every(({ value }) =>
+      SEASON_BOUNDARY_DAYS.includes(value.day)
+    ) && !readPrintedDate(tokens, end.nextIndex)
+  );
 }
 
 function getMinDayCount(end: PrintedDate, isDashMissing: boolean): number {

@@ -48,7 +48,10 @@ export function applyModifiers(
         draft.phrases.push(modifier);
         unusedModifiers.delete(modifier);
       }
-      if (isScopeAmbiguous) {
+      if (
+        isScopeAmbiguous ||
+        (modifier && mayBeStreetName(modifier, phrases))
+      ) {
         draft.warnings.push({ kind: 'ambiguousGrouping' });
       }
     }
@@ -56,6 +59,15 @@ export function applyModifiers(
       quoteExcerpt('unparsedText', modifier)
     );
   });
+}
+
+/** A single "3RD" apart from the weekdays may be a street name in the photo. */
+function mayBeStreetName(modifier: Modifier, phrases: Phrase[]): boolean {
+  return (
+    modifier.kind === 'weeks' &&
+    !modifier.text.includes(' ') &&
+    !phrases.some(({ kind }) => kind === 'monthly')
+  );
 }
 
 /** Returns false when `modifier` conflicts with the days of `rule`. */

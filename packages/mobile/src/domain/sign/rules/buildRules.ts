@@ -1,6 +1,7 @@
 import { MAX_RULE_COUNT } from '../../limits';
 import { mergeExcerpts, quoteExcerpt } from '../excerpt';
 import { filterPhrases, type Phrase } from '../phrases/phrase';
+import { isWorkday } from '../phrases/readDayList';
 import type { WarningCause } from '../signReading';
 import { isUnusuallyLong } from '../timeRange';
 import { applyModifiers } from './applyModifiers';
@@ -8,9 +9,8 @@ import { findUnreadText } from './findUnreadText';
 import { groupClauses } from './groupClauses';
 import { resolveDays } from './resolveDays';
 import type { DraftReading, RuleDraft } from './ruleDraft';
-import { hasPhrase, type Sign } from './splitSigns';
+import { hasPhrase, type Sign } from './sign';
 
-const SATURDAY = 6;
 /** Bounds the product of days and times in repetitive text. */
 const MAX_CLAUSE_LENGTH = MAX_RULE_COUNT + 1;
 
@@ -26,7 +26,7 @@ export function buildRules(sign: Sign, today: number): DraftReading {
   const clauses = groupClauses(sign.phrases);
   for (const clause of clauses) {
     const exception = findLeadingException(clause);
-    const excludesWorkday = exception?.some(weekday => weekday < SATURDAY);
+    const excludesWorkday = exception?.some(isWorkday);
     if (exception && (excludesWorkday || !hasPhrase(sign, 'sweeping'))) {
       warnings.push(
         quoteExcerpt(

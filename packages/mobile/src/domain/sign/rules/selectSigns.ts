@@ -3,29 +3,29 @@ import { isSchedulePhrase } from '../phrases/phrase';
 import type { WarningCause } from '../signReading';
 import { getDurationMinutes, isUnusuallyLong } from '../timeRange';
 import { hasKind } from '../tokens/token';
-import { buildRules } from './buildRules';
-import type { DraftReading } from './ruleDraft';
-import { hasDaysOrTime, hasPhrase, type Sign } from './splitSigns';
+import {
+  isTypicalSweep,
+  listCandidates,
+  type Candidate,
+} from './listCandidates';
+import type { DraftReading, RuleDraft } from './ruleDraft';
+import { hasDaysOrTime, hasPhrase, isRestriction, type Sign } from './sign';
 
-/** Rush-hour and overnight bans take more of the week than most sweeps do. */
-const MAX_TYPICAL_WEEKLY_MINUTES = 9 * 60;
+/** The longest sweep that repeats on several days of the week. */
+const MAX_REPEATED_SWEEP_MINUTES = 7 * 60;
+const NIGHT_SWEEP_END_TIME = '08:00';
 
-/** A sign without the wording of another restriction. */
-interface Candidate extends DraftReading {
-  sign: Sign;
-  previousSign: Sign | undefined;
-  /** Whether an adjacent restriction has no schedule unless it is this one. */
-  isBesideRestriction: boolean;
-}
-
-/** Selects the sweeping signs of a pole and returns their rules. */
+/**
+ * Selects the sweeping signs of a pole and returns their rules. A sign is labeled
+ * when it says "STREET CLEANING" or the like.
+ */
 export function selectSigns(
   signs: Sign[],
   today: number
 ): DraftReading & { hasOtherSigns: boolean } {
-  const candidates = listCandidates(signs.filter(hasKnownWording), today);
+  const candidates = listCandidates(signs, today);
   const readable = candidates.filter(({ drafts }) => drafts.length > 0);
-  const labeled = candidates.filter(({ sign }) => hasPhrase(sign, 'sweeping'));
+  const labeled = candidates.filter(isLabeled);
   const hasRestrictions = signs.some(
     sign => hasPhrase(sign, 'restriction') || isRestriction(sign)
   );
@@ -37,35 +37,26 @@ export function selectSigns(
   const rejected = candidates.filter(
     candidate => !selectedSet.has(candidate) && !candidate.isBesideRestriction
   );
+
   const hasAlternative = rejected.some(({ drafts }) =>
     drafts.some(({ rule }) => !isUnusuallyLong(rule))
   );
-
   const hasDissimilarCandidates =
     readable.length > 1 && (labeled.length > 0 || !hasEqualDuration(readable));
-
-  const drafts = selected.flatMap(candidate => {
-    const isChoice =
-      hasDissimilarCandidates && !hasPhrase(candidate.sign, 'sweeping');
-    const warnings: WarningCause[] =
-      hasAlternative || isChoice || isAmbiguous(candidate, hasRestrictions)
-        ? [{ kind: 'ambiguousSign' }]
-        : [];
-    const label = candidate.sign.phrases.find(
-      ({ kind }) => kind === 'sweeping'
-    );
-    warnings.push(...(label?.warnings ?? []));
-    return candidate.drafts.map(draft => ({
-      ...draft,
-      warnings: [...draft.warnings, ...warnings],
-    }));
-  });
+  const drafts = selected.flatMap(candidate =>
+    addSignWarnings(
+      candidate,
+      hasAlternative ||
+        (hasDissimilarCandidates && !isLabeled(candidate)) ||
+        isAmbiguous(candidate, hasRestrictions)
+    )
+  );
   return {
     drafts,
     warnings: [
       ...selected.flatMap(({ warnings }) => warnings),
       ...rejected.flatMap(candidate =>
-        drafts.length > 0
+        selected.length > 0
           ? quoteIncompleteSchedule(candidate)
           : candidate.warnings
       ),
@@ -76,35 +67,6 @@ export function selectSigns(
   };
 }
 
-function listCandidates(signs: Sign[], today: number): Candidate[] {
-  const lacksSchedule = (sign: Sign | undefined): boolean =>
-    sign !== undefined && isRestriction(sign) && !hasDaysOrTime(sign);
-  return signs.flatMap((sign, index) => {
-    if (isRestriction(sign)) {
-      return [];
-    }
-    const previousSign = signs[index - 1];
-    // "PERMITS EXEMPT" below another restriction is that restriction's footer.
-    const earlierSign = signs[index - 2];
-    const followsHeading =
-      lacksSchedule(previousSign) &&
-      !(
-        earlierSign &&
-        isRestriction(earlierSign) &&
-        hasDaysOrTime(earlierSign)
-      );
-    const isBesideRestriction =
-      followsHeading || lacksSchedule(signs[index + 1]);
-    return {
-      ...buildRules(sign, today),
-      sign,
-      previousSign,
-      isBesideRestriction,
-    };
-  });
-}
-
-/** "STREET CLEANING" between two schedules belongs to the more typical one. */
 function selectLabeled(
   labeled: Candidate[],
   readable: Candidate[]
@@ -113,16 +75,17 @@ function selectLabeled(
     readable.map(candidate => [candidate.previousSign, candidate])
   );
   return labeled.flatMap(candidate => {
-    const next = candidatesByPreviousSign.get(candidate.sign);
-    if (!next || hasPhrase(next.sign, 'sweeping') || !isTypicalSweep(next)) {
+    const { sign } = candidate;
+    const next = candidatesByPreviousSign.get(sign);
+    if (!next || isLabeled(next) || !isTypicalSweep(next)) {
       return candidate;
     }
-    if (
-      candidate.sign.hasSweepingFooter &&
-      (!isTypicalSweep(candidate) || hasPhrase(candidate.sign, 'noStopping'))
-    ) {
+    // A label below a rush-hour or all-day ban is the next sign's heading.
+    const isOtherBan = !isTypicalSweep(candidate) && !isNightSweep(candidate);
+    if (sign.hasSweepingFooter && isOtherBan) {
       return next;
     }
+    // One label may cover two similar panels.
     return hasEqualDuration([candidate, next]) && !next.isBesideRestriction
       ? [candidate, next]
       : candidate;
@@ -135,64 +98,94 @@ function selectUnlabeled(
   hasSweepingLabel: boolean
 ): Candidate[] {
   const eligible = readable.filter(
-    candidate => hasSweepingLabel || !candidate.isBesideRestriction
+    candidate =>
+      hasSweepingLabel ||
+      !candidate.isBesideRestriction ||
+      isAboveCroppedTimeLimit(candidate)
   );
   const typical = eligible.filter(isTypicalSweep);
   if (typical.length > 0) {
     return typical;
   }
-  return eligible.filter(
-    ({ drafts }) =>
-      !hasRestrictions || !drafts.some(({ rule }) => isUnusuallyLong(rule))
+  return eligible.filter(({ sign, drafts }) => {
+    const hasOtherWording =
+      hasRestrictions || hasPhrase(sign, 'unknown', 'parking');
+    return (
+      !hasOtherWording ||
+      drafts.every(
+        ({ rule }) => getDurationMinutes(rule) <= MAX_REPEATED_SWEEP_MINUTES
+      )
+    );
+  });
+}
+
+/** A time limit prints its schedule below its heading, where the photo may end. */
+function isAboveCroppedTimeLimit(candidate: Candidate): boolean {
+  const { previousSign, nextSign } = candidate;
+  return (
+    !previousSign &&
+    !!nextSign &&
+    hasPhrase(nextSign, 'timeLimit') &&
+    isTypicalSweep(candidate)
   );
 }
 
 function isAmbiguous(candidate: Candidate, hasRestrictions: boolean): boolean {
-  const { sign, previousSign, isBesideRestriction } = candidate;
-  if (hasPhrase(sign, 'sweeping')) {
+  const { sign, previousSign, nextSign } = candidate;
+  if (isLabeled(candidate)) {
     return (
+      sign.hasGuessedStart ||
       hasPhrase(sign, 'restriction', 'anyTime') ||
       (hasPhrase(sign, 'noStopping') && !isTypicalSweep(candidate))
     );
   }
   // An unknown word may name a restriction that the vocabulary lacks.
-  if (isBesideRestriction || hasPhrase(sign, 'unknown', 'parking')) {
+  if (hasPhrase(sign, 'unknown', 'parking')) {
     return true;
   }
   const isSelfContained =
     hasPhrase(sign, 'noParking') &&
-    (!previousSign || hasDaysOrTime(previousSign));
+    [previousSign, nextSign].every(
+      neighbor => !neighbor || hasDaysOrTime(neighbor)
+    );
   return hasRestrictions && !(isSelfContained && isTypicalSweep(candidate));
+}
+
+function addSignWarnings(
+  { sign, drafts }: Candidate,
+  isGuess: boolean
+): RuleDraft[] {
+  const label = sign.phrases.find(({ kind }) => kind === 'sweeping');
+  const warnings = [...(label?.warnings ?? [])];
+  if (isGuess) {
+    warnings.push({ kind: 'ambiguousSign' });
+  }
+  return drafts.map(draft => ({
+    ...draft,
+    warnings: [...draft.warnings, ...warnings],
+  }));
 }
 
 /** Schedule text that gave no rule may be a detached part of the sweeping sign. */
 function quoteIncompleteSchedule({ sign, drafts }: Candidate): WarningCause[] {
   const phrases = sign.phrases.filter(
     phrase =>
-      isSchedulePhrase(phrase) || hasKind(phrase, 'fragment', 'unsupported')
+      isSchedulePhrase(phrase) ||
+      hasKind(phrase, 'fragment', 'unsupported', 'invalidDate')
   );
   return drafts.length === 0 && phrases.length > 0
     ? [quoteExcerpt('unparsedText', mergeExcerpts(phrases))]
     : [];
 }
 
-function hasKnownWording(sign: Sign): boolean {
-  return sign.phrases.some(phrase => !hasKind(phrase, 'unknown', 'filler'));
-}
-
-function isRestriction(sign: Sign): boolean {
-  return (
-    hasPhrase(sign, 'timeLimit', 'restriction', 'noStopping', 'anyTime') &&
-    !hasPhrase(sign, 'sweeping')
-  );
-}
-
-function isTypicalSweep({ drafts }: Candidate): boolean {
+function isNightSweep({ drafts }: Candidate): boolean {
   return drafts.every(
-    ({ rule }) =>
-      getDurationMinutes(rule) * rule.weekdays.length <=
-      MAX_TYPICAL_WEEKLY_MINUTES
+    ({ rule }) => rule.endTime <= NIGHT_SWEEP_END_TIME && !isUnusuallyLong(rule)
   );
+}
+
+function isLabeled({ sign }: Candidate): boolean {
+  return hasPhrase(sign, 'sweeping');
 }
 
 function hasEqualDuration(candidates: Candidate[]): boolean {

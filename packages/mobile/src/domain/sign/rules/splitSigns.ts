@@ -1,20 +1,41 @@
-import { isDayPhrase, type Phrase } from '../phrases/phrase';
+import {
+  filterPhrases,
+  isDayPhrase,
+  isSchedulePhrase,
+  type Phrase,
+} from '../phrases/phrase';
+import { isUnusuallyLong } from '../timeRange';
+import { hasKind } from '../tokens/token';
+import {
+  addPhrase,
+  createSign,
+  hasCompleteSchedule,
+  hasDays,
+  hasDaysOrTime,
+  hasPhrase,
+  isRestriction,
+  type Sign,
+} from './sign';
 
-/** The phrases of one physical sign. */
-export interface Sign {
-  phrases: Phrase[];
-  kinds: Set<Phrase['kind']>;
-  /** Whether "STREET CLEANING" or the like follows a complete schedule. */
-  hasSweepingFooter: boolean;
-}
+/** How many phrases from "STREET SWEEPING" its schedule may start. */
+const MAX_LABEL_DISTANCE = 8;
 
 /** Splits one block of text wherever its wording shows that another sign starts. */
 export function splitSigns(phrases: Phrase[]): Sign[] {
+  const sweepingSignStarts = new Set(
+    phrases.map(
+      (phrase, index) =>
+        phrase.kind === 'sweeping' && findSweepingSignStart(phrases, index)
+    )
+  );
   const signs: Sign[] = [];
   for (const phrase of phrases) {
     let sign = signs.at(-1);
     if (!sign || startsNextSign(phrase, sign)) {
-      sign = { phrases: [], kinds: new Set(), hasSweepingFooter: false };
+      sign = createSign(false);
+      signs.push(sign);
+    } else if (sweepingSignStarts.has(phrase) && isFinishedOtherSign(sign)) {
+      sign = createSign(true);
       signs.push(sign);
     }
     addPhrase(sign, phrase);
@@ -22,43 +43,29 @@ export function splitSigns(phrases: Phrase[]): Sign[] {
   return mergeContinuations(signs);
 }
 
-export function hasPhrase(sign: Sign, ...kinds: Phrase['kind'][]): boolean {
-  return kinds.some(kind => sign.kinds.has(kind));
-}
-
-export function hasDaysOrTime(sign: Sign): boolean {
-  return hasPhrase(sign, 'days', 'exceptDays', 'dates', 'timeRange', 'anyTime');
-}
-
-function hasCompleteSchedule(sign: Sign): boolean {
-  return (
-    hasPhrase(sign, 'timeRange') &&
-    hasPhrase(sign, 'days', 'exceptDays', 'dates')
-  );
-}
-
 function startsNextSign(phrase: Phrase, sign: Sign): boolean {
-  const hasHeading = hasPhrase(sign, 'noParking', 'noStopping', 'parking');
-  const isFinished = hasHeading
-    ? hasDaysOrTime(sign)
-    : hasCompleteSchedule(sign);
+  // Some cities head their sweeping signs "NO STOPPING", so it names no subject.
+  const hasOtherSubject =
+    isRestriction(sign) &&
+    hasPhrase(sign, 'timeLimit', 'restriction', 'anyTime');
   switch (phrase.kind) {
     case 'sweeping':
       return (
-        isOtherSign(sign) ||
-        (hasPhrase(sign, 'sweeping') &&
-          hasCompleteSchedule(sign) &&
-          !sign.hasSweepingFooter)
+        hasOtherSubject ||
+        (hasPhrase(sign, 'sweeping') && hasCompleteSchedule(sign))
       );
     case 'noParking':
     case 'noStopping':
-      return isOtherSign(sign) || (isFinished && !endsWithOneOfTwoSides(sign));
+      return (
+        hasOtherSubject ||
+        (hasDaysOrTime(sign) &&
+          !(phrase.kind === 'noParking' && endsWithOneOfTwoSides(sign)))
+      );
     case 'parking':
+    case 'restriction':
       return hasDaysOrTime(sign);
     case 'timeLimit':
       return true;
-    case 'restriction':
-      return hasDaysOrTime(sign);
     default:
       return (
         sign.hasSweepingFooter &&
@@ -74,17 +81,58 @@ function endsWithOneOfTwoSides(sign: Sign): boolean {
 }
 
 /**
- * Undoes a split whose second part cannot be a sign by itself, as in
- * "TUE 8-10AM / NO PARKING / APR-NOV".
+ * Returns the first phrase of the sign whose "STREET SWEEPING" is at `index`.
+ * Where that is a footer and the heading is a symbol, the schedule comes first.
  */
+function findSweepingSignStart(
+  phrases: Phrase[],
+  index: number
+): Phrase | undefined {
+  const nextTimeOrHeading = phrases
+    .slice(index + 1, index + 1 + MAX_LABEL_DISTANCE)
+    .find(phrase =>
+      hasKind(
+        phrase,
+        'timeRange',
+        'timeLimit',
+        'restriction',
+        'noStopping',
+        'parking'
+      )
+    );
+  if (
+    nextTimeOrHeading?.kind === 'timeRange' &&
+    !isUnusuallyLong(nextTimeOrHeading.range)
+  ) {
+    return phrases[index];
+  }
+  const phrasesAbove = phrases
+    .slice(Math.max(0, index - MAX_LABEL_DISTANCE), index)
+    .reverse();
+  const offsets = [
+    phrasesAbove.findIndex(isDayPhrase),
+    phrasesAbove.findIndex(phrase => phrase.kind === 'timeRange'),
+  ];
+  return offsets.includes(-1) ? undefined : phrasesAbove[Math.max(...offsets)];
+}
+
+function isFinishedOtherSign(sign: Sign): boolean {
+  if (isRestriction(sign)) {
+    return hasDaysOrTime(sign) || !hasPhrase(sign, 'timeLimit', 'noStopping');
+  }
+  return (
+    !hasPhrase(sign, 'sweeping') &&
+    filterPhrases(sign.phrases, 'timeRange').some(({ range }) =>
+      isUnusuallyLong(range)
+    )
+  );
+}
+
 function mergeContinuations(signs: Sign[]): Sign[] {
   const mergedSigns: Sign[] = [];
   for (const sign of signs) {
     const previous = mergedSigns.at(-1);
-    const isContinuation =
-      !isOtherSign(sign) &&
-      !hasPhrase(sign, 'days', 'timeRange', 'noStopping', 'parking');
-    if (previous && !isOtherSign(previous) && isContinuation) {
+    if (previous && isContinuation(sign, previous)) {
       sign.phrases.forEach(phrase => addPhrase(previous, phrase));
     } else {
       mergedSigns.push(sign);
@@ -93,17 +141,24 @@ function mergeContinuations(signs: Sign[]): Sign[] {
   return mergedSigns;
 }
 
-function addPhrase(sign: Sign, phrase: Phrase): void {
-  if (phrase.kind === 'sweeping' && !hasPhrase(sign, 'sweeping')) {
-    sign.hasSweepingFooter = hasCompleteSchedule(sign);
+/**
+ * Detects a heading in the middle of one sign: "TUESDAY / NO PARKING / 8-10AM"
+ * or "TUE 8-10AM / NO PARKING / APR-NOV".
+ */
+function isContinuation(sign: Sign, previous: Sign): boolean {
+  if (
+    isRestriction(sign) ||
+    isRestriction(previous) ||
+    hasPhrase(sign, 'parking')
+  ) {
+    return false;
   }
-  sign.phrases.push(phrase);
-  sign.kinds.add(phrase.kind);
-}
-
-function isOtherSign(sign: Sign): boolean {
+  const repeatsPart = (['noParking', 'sweeping', 'timeRange'] as const).some(
+    kind => hasPhrase(sign, kind) && hasPhrase(previous, kind)
+  );
+  const repeatsDays = hasPhrase(sign, 'days') && hasDays(previous);
   return (
-    hasPhrase(sign, 'timeLimit', 'restriction', 'anyTime') &&
-    !hasPhrase(sign, 'sweeping')
+    !hasPhrase(sign, 'days', 'timeRange') ||
+    !(repeatsPart || repeatsDays || hasCompleteSchedule(sign))
   );
 }

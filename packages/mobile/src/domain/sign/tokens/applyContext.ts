@@ -1,5 +1,7 @@
 import { formatWeekOfMonth } from '../../format/formatRule';
+import { foldHomoglyphs } from './homoglyphs';
 import { replaceWord } from './matchWords';
+import { isNumeral } from './splitWord';
 import { getValue, hasKind, type Token } from './token';
 
 /** `getToken` takes an offset from `token`. Earlier tokens are already resolved. */
@@ -15,6 +17,33 @@ const resolveMisreadAmpersand: ContextRule = (token, getToken) =>
   getToken(-1)?.kind === getToken(1)?.kind
     ? replaceWord(token, { value: { kind: 'and' }, spelling: '&' })
     : null;
+
+/** "MON 10 FRI", "APR 1 10 NOV 30" */
+const resolveMisreadTo: ContextRule = (token, getToken) => {
+  const joinsWeekdays =
+    hasKind(getToken(-1), 'weekday') && hasKind(getToken(1), 'weekday');
+  const joinsDates =
+    hasKind(getToken(-2), 'month') &&
+    hasKind(getToken(-1), 'number', 'ordinal') &&
+    hasKind(getToken(1), 'month');
+  return token.text === '10' && (joinsWeekdays || joinsDates)
+    ? replaceWord(token, { value: { kind: 'through' }, spelling: 'TO' })
+    : null;
+};
+
+/** "APRIL I", "NOV 3O" */
+const resolveMisreadDayOfMonth: ContextRule = (token, getToken) => {
+  if (token.kind !== 'unknown' || !hasKind(getToken(-1), 'month')) {
+    return null;
+  }
+  const spelling = foldHomoglyphs(token.text);
+  return isNumeral(spelling)
+    ? replaceWord(token, {
+        value: { kind: 'number', value: Number(spelling) },
+        spelling,
+      })
+    : null;
+};
 
 /** "WEEKS 1 & 3", "2 & 4TH MON" */
 const resolveWeekNumber: ContextRule = (token, getToken) => {
@@ -88,6 +117,8 @@ const resolveIsolatedDate: ContextRule = (token, getToken) => {
 const CONTEXT_RULES = [
   resolveIsolatedDate,
   resolveMisreadAmpersand,
+  resolveMisreadTo,
+  resolveMisreadDayOfMonth,
   resolveWeekNumber,
   resolveStreetName,
   resolveOnly,

@@ -89,7 +89,10 @@ function getEditLimit(text: string, { key, value }: Entry): number {
   }
   if (shorterLength === ABBREVIATION_LENGTH) {
     // Most three-letter strings are one edit from some entry.
-    return hasKind(value, 'weekday', 'month', 'ordinal') ? 1 : 0;
+    return text.length <= key.length &&
+      hasKind(value, 'weekday', 'month', 'ordinal')
+      ? 1
+      : 0;
   }
   return key.length >= LONG_WORD_LENGTH ? 2 : 1;
 }

@@ -64,7 +64,10 @@ function findLongestEntry(
       break;
     }
     const entry = findEntry(key);
-    match = entry ? { entry, nextIndex: index + 1 } : match;
+    // An unknown entry is never joined: "MON TO WED" does not contain TOWED.
+    if (entry && entry.value.kind !== 'unknown') {
+      match = { entry, nextIndex: index + 1 };
+    }
   }
   return match;
 }
@@ -93,13 +96,17 @@ function repairWordPairs(tokens: Token[]): Token[] {
 }
 
 function repairWord(token: Token): Token {
-  if (token.kind !== 'unknown') {
+  if (token.kind !== 'unknown' || findEntry(token.text)) {
     return token;
   }
   const homoglyphEntry = findHomoglyphEntry(token.text);
-  const candidates = homoglyphEntry
-    ? [homoglyphEntry]
-    : findNearestEntries(token.text);
+  if (homoglyphEntry) {
+    return replaceWord(token, homoglyphEntry);
+  }
+  // A word that is repaired into a filler would be dropped without a warning.
+  const candidates = findNearestEntries(token.text).filter(
+    ({ value }) => !hasKind(value, 'filler', 'unknown')
+  );
   const weekdays = candidates.filter(({ value }) => hasKind(value, 'weekday'));
   const [entry, ...equallyNearEntries] =
     weekdays.length > 0 ? weekdays : candidates;

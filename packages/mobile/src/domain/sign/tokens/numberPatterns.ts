@@ -1,8 +1,10 @@
+import { foldHomoglyphs } from './homoglyphs';
 import type { TokenPattern, TokenValue } from './token';
 
 const MONTH = '(1[0-2]|0?[1-9])';
 const DAY = '(3[01]|[12]\\d|0?[1-9])';
 const YEAR = '((?:20)?\\d\\d)';
+const MISREAD_NUMBER = '([0-9OILZSGB]{1,2})';
 const NUMBER_START = '(?<![\\d:])';
 /** Not within a number, and not before the rest of a time. */
 const DATE_END = '(?!\\d|:\\d| ?[AP] ?M?\\b)';
@@ -28,7 +30,25 @@ export const NUMBER_PATTERNS: TokenPattern[] = [
     `${MONTH} ?/ ?${DAY}(?: ?/ ?${YEAR})?${DATE_END}`,
     ([, month, day, year]) => createDate(month, day, year)
   ),
+  // 4/I5
+  createPattern(
+    `\\b(?=\\S{0,3}\\d)${MISREAD_NUMBER}/${MISREAD_NUMBER}\\b${DATE_END}`,
+    repairDate
+  ),
 ];
+
+function repairDate([text = '']: string[]): ReturnType<
+  TokenPattern['parseMatch']
+> {
+  const replacement = foldHomoglyphs(text);
+  const [month, day] = replacement.split('/');
+  return Number(month) >= 1 && Number(month) <= 12
+    ? {
+        ...createDate(month, day),
+        warnings: [{ kind: 'repairedWord', text, replacement }],
+      }
+    : { kind: 'fragment' };
+}
 
 function createPattern(
   source: string,

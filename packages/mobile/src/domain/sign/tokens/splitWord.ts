@@ -1,3 +1,4 @@
+import { foldHomoglyphs } from './homoglyphs';
 import { findEntry, findHomoglyphEntry, findNearestEntries } from './lexicon';
 
 /** Bounds the quadratic search; no line of a sign is longer. */
@@ -17,7 +18,11 @@ export function splitWord(word: string): string[] {
   if (word.length > MAX_WORD_LENGTH || findEntry(word) || isNumeral(word)) {
     return [word];
   }
-  return splitIntoKnownParts(word) ?? splitOffMisreadPart(word) ?? [word];
+  return (
+    splitIntoKnownParts(word) ??
+    splitOffMisreadDay(word) ??
+    splitOffMisreadPart(word) ?? [word]
+  );
 }
 
 export function isNumeral(text: string): boolean {
@@ -50,6 +55,20 @@ function isKnownPart(word: string, start: number, end: number): boolean {
   }
   const entry = findHomoglyphEntry(part);
   return entry !== undefined && entry.value.kind !== 'fragment';
+}
+
+/** Splits "APRILI" or "NOV3O" into a month and its day. */
+function splitOffMisreadDay(word: string): string[] | undefined {
+  return [1, 2]
+    .map((length): [string, string] => [
+      word.slice(0, -length),
+      word.slice(-length),
+    ])
+    .find(
+      ([month, day]) =>
+        findHomoglyphEntry(month)?.value.kind === 'month' &&
+        isNumeral(foldHomoglyphs(day))
+    );
 }
 
 /** Splits "TUESDAVFRIDAY" into one known and one repairable word. */

@@ -11,7 +11,7 @@ const CLOCK = `(?:${HOUR} ?: ?${MINUTE}|${CLOCK_WITHOUT_COLON}|${HOUR}:?)`;
 const CLOCK_24_HOUR = '(?:[01]?\\d|2[0-4]) ?: ?[0-5]\\d';
 const CLOCK_MILITARY = '(?:[01]\\d|2[0-4])[03]0';
 
-const MERIDIEM = '[AP](?:M| M\\b|(?![A-Z]))';
+const MERIDIEM = '[AP](?:M| M\\b(?! ?[-/] ?[WF]\\b)|(?![A-Z]))';
 const MISREAD_MERIDIEM = '(?:[A-Z4]?M|[AP][A-Z]{1,2})(?![A-Z])';
 const TWELVE = '[1IL][2Z](?::00)? ?';
 const NOON_OR_MIDNIGHT = 'N[O0]{2}N|MID[ -]?(?:NIGHT|NITE)';

@@ -22,7 +22,7 @@ export type TokenValue =
   | { kind: 'time'; time: ClockTime }
   | { kind: 'timeRange'; range: TimeRange }
   | { kind: 'date'; date: PrintedDate }
-  | KeywordValue<LabelKind | GrammarKind | 'unknown'>;
+  | KeywordValue<LabelKind | GrammarKind>;
 
 export type Token = TokenValue & Excerpt;
 

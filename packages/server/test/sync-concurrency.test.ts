@@ -1,8 +1,15 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { SessionsService } from '../src/auth/sessions.service.js';
 import type { LocationDto } from '../src/sync/location.dto.js';
-import { registerDevice } from './support/device.js';
-import { createLocation, createLocations } from './support/locations.js';
+import { SyncService } from '../src/sync/sync.service.js';
+import { type Device, registerDevice } from './support/device.js';
+import {
+  createLocation,
+  createLocations,
+  createTombstone,
+} from './support/locations.js';
 import { startServer } from './support/server.js';
+import { purgeTombstones } from './support/timestamps.js';
 
 const ROUND_COUNT = 25;
 const firstServer = await startServer();
@@ -70,4 +77,47 @@ it('holds the location limit under concurrent uploads', async () => {
   );
 
   expect(await devices[0].listStoredLocations()).toHaveLength(1000);
+});
+
+describe('between the authentication of a request and its write', () => {
+  async function syncAfterInterruption(
+    device: Device,
+    interrupt: () => Promise<unknown>
+  ) {
+    const session = await firstServer.app
+      .get(SessionsService)
+      .authenticateToken(device.token);
+    await interrupt();
+    return firstServer.app
+      .get(SyncService)
+      .syncLocations(session!.account, {
+        cursor: device.cursor,
+        locations: [createLocation()],
+      });
+  }
+
+  it('another device’s write is not skipped', async () => {
+    const [phone, tablet] = await createDevices();
+    const location = createLocation();
+    await phone.syncPage();
+
+    const page = await syncAfterInterruption(phone, () =>
+      tablet.syncPage([location])
+    );
+
+    expect(page.locations).toEqual([location]);
+  });
+
+  it('a purge’s counter update is not overwritten', async () => {
+    const [phone] = await createDevices();
+    await phone.syncPage([createTombstone(createLocation())]);
+
+    await syncAfterInterruption(phone, () => purgeTombstones(phone));
+
+    const { rows } = await firstServer.database.query(
+      'SELECT stored_location_count FROM accounts WHERE id = $1',
+      [phone.userId]
+    );
+    expect(rows).toEqual([{ stored_location_count: 1 }]);
+  });
 });

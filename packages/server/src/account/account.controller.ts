@@ -13,6 +13,6 @@ export class AccountController {
   @HttpCode(HttpStatus.NO_CONTENT)
   @ApiNoContentResponse({ description: 'All data of the account is deleted.' })
   deleteAccount(@CurrentSession() session: Session): Promise<void> {
-    return this.accounts.deleteAccount(session.accountId);
+    return this.accounts.deleteAccount(session.account.id);
   }
 }

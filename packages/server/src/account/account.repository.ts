@@ -14,23 +14,13 @@ export interface Account extends LocationCounts {
   purgedRevision: number;
 }
 
-const SELECT_ACCOUNT = `
-  SELECT id, sync_epoch AS "syncEpoch", revision, purged_revision AS "purgedRevision",
-         live_location_count AS "liveCount", stored_location_count AS "storedCount"
-  FROM accounts WHERE id = $1`;
+export const ACCOUNT_COLUMNS = `
+  id, sync_epoch AS "syncEpoch", revision, purged_revision AS "purgedRevision",
+  live_location_count AS "liveCount", stored_location_count AS "storedCount"`;
 
 @Injectable()
 export class AccountRepository {
   constructor(private readonly database: Database) {}
-
-  async findAccount(accountId: string): Promise<Account | undefined> {
-    const { rows } = await this.database.query<Account>({
-      name: 'find-account',
-      text: SELECT_ACCOUNT,
-      values: [accountId],
-    });
-    return rows[0];
-  }
 
   async lockAccount(
     transaction: Transaction,
@@ -38,7 +28,8 @@ export class AccountRepository {
   ): Promise<Account | undefined> {
     const { rows } = await transaction.query<Account>({
       name: 'lock-account',
-      text: `${SELECT_ACCOUNT} FOR NO KEY UPDATE`,
+      text: `SELECT ${ACCOUNT_COLUMNS} FROM accounts
+             WHERE id = $1 FOR NO KEY UPDATE`,
       values: [accountId],
     });
     return rows[0];

@@ -10,14 +10,6 @@ export class AccountService {
     private readonly accounts: AccountRepository
   ) {}
 
-  async getAccount(accountId: string): Promise<Account> {
-    const account = await this.accounts.findAccount(accountId);
-    if (!account) {
-      throw new AccountDeletedException();
-    }
-    return account;
-  }
-
   /**
    * Runs `callback` in a transaction that holds the account's row lock. Every
    * write to an account's locations and photos takes it, which serializes those

@@ -1,7 +1,6 @@
 import {
   applyDecorators,
   createParamDecorator,
-  type ExecutionContext,
   HttpStatus,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';

@@ -1,12 +1,15 @@
 import { Injectable } from '@nestjs/common';
+import {
+  type Account,
+  ACCOUNT_COLUMNS,
+} from '../account/account.repository.js';
 import { Database } from '../database/database.js';
 
 const IDLE_TIMEOUT = '90 days';
 // Recording each use would add a write to every request.
 const RENEWAL_INTERVAL = '1 hour';
 
-interface ActiveSession {
-  accountId: string;
+interface SessionAccount extends Account {
   needsRenewal: boolean;
 }
 
@@ -24,14 +27,14 @@ export class SessionsRepository {
     return rowCount === 1;
   }
 
-  async findActiveSession(
+  async findSessionAccount(
     tokenHash: Buffer
-  ): Promise<ActiveSession | undefined> {
-    const { rows } = await this.database.query<ActiveSession>({
-      name: 'find-active-session',
-      text: `SELECT account_id AS "accountId",
+  ): Promise<SessionAccount | undefined> {
+    const { rows } = await this.database.query<SessionAccount>({
+      name: 'find-session-account',
+      text: `SELECT ${ACCOUNT_COLUMNS},
                     last_used_at < now() - $3::interval AS "needsRenewal"
-             FROM sessions
+             FROM sessions JOIN accounts ON accounts.id = account_id
              WHERE token_hash = $1 AND last_used_at > now() - $2::interval`,
       values: [tokenHash, IDLE_TIMEOUT, RENEWAL_INTERVAL],
     });

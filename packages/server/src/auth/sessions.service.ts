@@ -1,12 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import { createHash, randomBytes } from 'node:crypto';
 import { AccountDeletedException } from '../account/account-deleted.exception.js';
+import type { Account } from '../account/account.repository.js';
 import { SessionsRepository } from './sessions.repository.js';
 
 const TOKEN_BYTES = 32;
 
 export interface Session {
-  accountId: string;
+  /** The account as it was when the request was authenticated. */
+  account: Account;
   tokenHash: Buffer;
 }
 
@@ -28,14 +30,15 @@ export class SessionsService {
 
   async authenticateToken(token: string): Promise<Session | undefined> {
     const tokenHash = hashToken(token);
-    const session = await this.sessions.findActiveSession(tokenHash);
-    if (!session) {
+    const row = await this.sessions.findSessionAccount(tokenHash);
+    if (!row) {
       return undefined;
     }
-    if (session.needsRenewal) {
+    const { needsRenewal, ...account } = row;
+    if (needsRenewal) {
       await this.sessions.renewSession(tokenHash);
     }
-    return { accountId: session.accountId, tokenHash };
+    return { account, tokenHash };
   }
 
   revokeSession(session: Session): Promise<void> {

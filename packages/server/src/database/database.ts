@@ -7,6 +7,9 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 export type Transaction = Pick<pg.PoolClient, 'query'>;
 
+/** The pool or a transaction. */
+export type Queryable = Pick<Database, 'query'>;
+
 export class Database implements OnApplicationShutdown {
   private readonly logger = new Logger(Database.name);
   private readonly pool: pg.Pool;

@@ -49,7 +49,7 @@ export class PhotosController {
     @Param() { key }: PhotoParamsDto,
     @Body() content: Buffer
   ): Promise<void> {
-    return this.photos.savePhoto(session.accountId, key, content);
+    return this.photos.savePhoto(session.account.id, key, content);
   }
 
   @Get(':key')
@@ -64,7 +64,7 @@ export class PhotosController {
     @CurrentSession() session: Session,
     @Param() { key }: PhotoParamsDto
   ): Promise<StreamableFile> {
-    const content = await this.photos.getPhoto(session.accountId, key);
+    const content = await this.photos.getPhoto(session.account.id, key);
     return new StreamableFile(content, { type: MEDIA_TYPE });
   }
 }

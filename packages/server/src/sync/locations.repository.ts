@@ -1,7 +1,11 @@
 // Every method that takes a transaction requires the account's row lock.
 import { Injectable } from '@nestjs/common';
 import type { Account, LocationCounts } from '../account/account.repository.js';
-import { Database, type Transaction } from '../database/database.js';
+import {
+  Database,
+  type Queryable,
+  type Transaction,
+} from '../database/database.js';
 import type { LocationDto } from './location.dto.js';
 
 const TOMBSTONE_RETENTION = '30 days';
@@ -29,11 +33,11 @@ export class LocationsRepository {
   constructor(private readonly database: Database) {}
 
   async findLocations(
-    transaction: Transaction,
+    client: Queryable,
     accountId: string,
     ids: string[]
   ): Promise<StoredLocation[]> {
-    const { rows } = await transaction.query<StoredLocation>({
+    const { rows } = await client.query<StoredLocation>({
       name: 'find-locations',
       text: `SELECT record, unclamped_times AS "unclampedTimes"
              FROM locations WHERE account_id = $1 AND id = ANY($2)`,
@@ -56,13 +60,16 @@ export class LocationsRepository {
     return rows;
   }
 
-  /** Gives each write the account's next revision and updates its counters. */
+  /**
+   * Gives each write the account's next revision, under the account's row lock.
+   * Writes nothing and returns false when `account` is no longer current.
+   */
   async saveLocations(
-    transaction: Transaction,
+    client: Queryable,
     account: Account,
     writes: StoredLocation[],
     counts: LocationCounts
-  ): Promise<void> {
+  ): Promise<boolean> {
     const rows = writes.map(({ record, unclampedTimes }, index) => ({
       id: record.id,
       revision: account.revision + index + 1,
@@ -71,18 +78,19 @@ export class LocationsRepository {
       unclamped_times: unclampedTimes,
       is_tombstone: record.deletedAt !== null,
     }));
-    await transaction.query({
+    const { rowCount } = await client.query({
       name: 'save-locations',
       text: `WITH updated_account AS (
                UPDATE accounts
                SET revision = $3, live_location_count = $4, stored_location_count = $5
-               WHERE id = $1
+               WHERE id = $1 AND revision = $6 AND stored_location_count = $7
+               RETURNING id AS account_id
              )
              INSERT INTO locations (account_id, id, revision, record, photo_key,
                                     unclamped_times, tombstoned_at)
-             SELECT $1, id, revision, record, photo_key,
+             SELECT account_id, id, revision, record, photo_key,
                     unclamped_times, CASE WHEN is_tombstone THEN now() END
-             FROM json_to_recordset($2) AS uploads (
+             FROM updated_account, json_to_recordset($2) AS uploads (
                id uuid, revision bigint, record json, photo_key uuid,
                unclamped_times text[], is_tombstone boolean
              )
@@ -98,8 +106,11 @@ export class LocationsRepository {
         account.revision + writes.length,
         counts.liveCount,
         counts.storedCount,
+        account.revision,
+        account.storedCount,
       ],
     });
+    return rowCount === writes.length;
   }
 
   async listAccountIdsToPurge(): Promise<string[]> {

@@ -3,7 +3,7 @@ import type { LocationCounts } from '../account/account.repository.js';
 import type { LocationDto } from './location.dto.js';
 import type { StoredLocation } from './locations.repository.js';
 import type { SyncRejectionDto } from './sync.dto.js';
-import type { Upload } from './validate-uploads.js';
+import type { ValidatedBatch } from './validate-uploads.js';
 
 const MAX_LIVE_LOCATIONS = 1_000;
 // Without this limit, tombstones would give an account unbounded storage.
@@ -76,7 +76,7 @@ function findLimitViolation(counts: LocationCounts): string | undefined {
 }
 
 export function mergeUploads(
-  uploads: Upload[],
+  { uploads, rejections }: ValidatedBatch,
   storedLocations: StoredLocation[],
   initialCounts: LocationCounts,
   now: Date
@@ -92,7 +92,7 @@ export function mergeUploads(
   const result: MergeResult = {
     writes: [],
     corrections: [],
-    rejections: [],
+    rejections: [...rejections],
     counts: initialCounts,
   };
 

@@ -34,6 +34,6 @@ export class SyncController {
     @CurrentSession() session: Session,
     @Body() body: SyncEnvelopeDto
   ): Promise<SyncResponseDto> {
-    return this.sync.syncLocations(session.accountId, body);
+    return this.sync.syncLocations(session.account, body);
   }
 }

@@ -1,70 +1,62 @@
 // The sync protocol is described in docs/server.md.
 import { Injectable } from '@nestjs/common';
+import assert from 'node:assert';
 import type { Account } from '../account/account.repository.js';
 import { AccountService } from '../account/account.service.js';
-import type { Transaction } from '../database/database.js';
+import {
+  Database,
+  type Queryable,
+  type Transaction,
+} from '../database/database.js';
 import {
   type Cursor,
   decodeCursor,
-  encodeCursor,
-  getFinalCursor,
   isFromLostHistory,
   isUpToDate,
   resolveCursor,
 } from './cursor.js';
-import { type Change, LocationsRepository } from './locations.repository.js';
+import { LocationsRepository } from './locations.repository.js';
 import { type MergeResult, mergeUploads } from './merge-uploads.js';
+import { createPage } from './page.js';
 import {
   PAGE_SIZE,
   type SyncEnvelopeDto,
   type SyncResponseDto,
 } from './sync.dto.js';
-import {
-  type Upload,
-  type ValidatedBatch,
-  validateUploads,
-} from './validate-uploads.js';
-
-type Page = Pick<SyncResponseDto, 'locations' | 'cursor' | 'hasMore'>;
+import { type ValidatedBatch, validateUploads } from './validate-uploads.js';
 
 const EMPTY_BATCH: ValidatedBatch = { uploads: [], rejections: [] };
 
 @Injectable()
 export class SyncService {
   constructor(
+    private readonly database: Database,
     private readonly accounts: AccountService,
     private readonly locations: LocationsRepository
   ) {}
 
   async syncLocations(
-    accountId: string,
+    account: Account,
     request: SyncEnvelopeDto
   ): Promise<SyncResponseDto> {
     const cursor =
       request.cursor === null ? null : decodeCursor(request.cursor);
-
-    // Most requests have nothing to send or receive, and need no transaction.
-    if (
-      cursor &&
-      request.locations.length === 0 &&
-      isUpToDate(cursor, await this.accounts.getAccount(accountId))
-    ) {
-      return {
-        locations: [],
-        cursor: encodeCursor(cursor),
-        hasMore: false,
-        isSnapshot: false,
-        rejections: [],
-      };
-    }
-
     const batch = validateUploads(request.locations);
-    return this.accounts.runWithLock(accountId, (transaction, account) =>
-      this.exchangeRecords(transaction, account, cursor, batch)
+
+    // Usually the device has nothing to receive. That needs no transaction,
+    // unless another write to the account gets in first.
+    if (cursor && isUpToDate(cursor, account)) {
+      const merge = await this.applyBatch(this.database, account, batch);
+      if (merge) {
+        return createPage(account, cursor, merge, []);
+      }
+    }
+    return this.accounts.runWithLock(account.id, (transaction, lockedAccount) =>
+      this.syncWithLock(transaction, lockedAccount, cursor, batch)
     );
   }
 
-  private async exchangeRecords(
+  private async syncWithLock(
     transaction: Transaction,
     account: Account,
     requestCursor: Cursor | null,
@@ -72,74 +64,46 @@ export class SyncService {
   ): Promise<SyncResponseDto> {
     const cursor = resolveCursor(requestCursor, account);
     // A device that missed purged tombstones could restore deleted locations.
-    const { uploads, rejections } = cursor.isSnapshot ? EMPTY_BATCH : batch;
-    const merge = await this.applyUploads(transaction, account, uploads);
+    const acceptedBatch = cursor.isSnapshot ? EMPTY_BATCH : batch;
+    const merge = await this.applyBatch(transaction, account, acceptedBatch);
+    assert(merge, 'The account changed while its row was locked');
 
-    const response: SyncResponseDto = {
-      ...(await this.readPage(transaction, account, cursor, merge)),
-      isSnapshot: cursor.isSnapshot,
-      rejections: [...rejections, ...merge.rejections].sort(
-        (first, second) => first.index - second.index
-      ),
-    };
-    if (requestCursor && isFromLostHistory(requestCursor, account)) {
-      response.shouldReupload = true;
-    }
-    return response;
+    const changes = await this.locations.listChanges(transaction, {
+      accountId: account.id,
+      afterRevision: cursor.revision,
+      excludedIds: [
+        ...merge.writes.map(write => write.record.id),
+        ...merge.corrections.map(record => record.id),
+      ],
+      limit: PAGE_SIZE + 1,
+    });
+    const page = createPage(account, cursor, merge, changes);
+    return requestCursor && isFromLostHistory(requestCursor, account)
+      ? { ...page, shouldReupload: true }
+      : page;
   }
 
-  private async applyUploads(
-    transaction: Transaction,
+  /** Returns undefined, having written nothing, when `account` is outdated. */
+  private async applyBatch(
+    client: Queryable,
     account: Account,
-    uploads: Upload[]
-  ): Promise<MergeResult> {
-    const ids = uploads.map(upload => upload.record.id);
+    batch: ValidatedBatch
+  ): Promise<MergeResult | undefined> {
+    const ids = batch.uploads.map(upload => upload.record.id);
     const stored =
       ids.length > 0
-        ? await this.locations.findLocations(transaction, account.id, ids)
+        ? await this.locations.findLocations(client, account.id, ids)
         : [];
-    const merge = mergeUploads(uploads, stored, account, new Date());
-    if (merge.writes.length > 0) {
-      await this.locations.saveLocations(
-        transaction,
-        account,
-        merge.writes,
-        merge.counts
-      );
+    const merge = mergeUploads(batch, stored, account, new Date());
+    if (merge.writes.length === 0) {
+      return merge;
     }
-    return merge;
-  }
-
-  /** `account` is the state from before this request's writes. */
-  private async readPage(
-    transaction: Transaction,
-    account: Account,
-    cursor: Cursor,
-    { writes, corrections }: MergeResult
-  ): Promise<Page> {
-    const capacity = PAGE_SIZE - corrections.length;
-    let changes: Change[] = [];
-    if (cursor.revision < account.revision) {
-      changes = await this.locations.listChanges(transaction, {
-        accountId: account.id,
-        afterRevision: cursor.revision,
-        excludedIds: [
-          ...writes.map(write => write.record.id),
-          ...corrections.map(record => record.id),
-        ],
-        limit: capacity + 1,
-      });
-    }
-
-    const hasMore = changes.length > capacity;
-    const pageChanges = changes.slice(0, capacity);
-    const nextCursor = hasMore
-      ? { ...cursor, revision: pageChanges.at(-1)?.revision ?? cursor.revision }
-      : getFinalCursor(cursor, account.revision + writes.length);
-    return {
-      locations: [...corrections, ...pageChanges.map(change => change.record)],
-      cursor: encodeCursor(nextCursor),
-      hasMore,
-    };
+    const isSaved = await this.locations.saveLocations(
+      client,
+      account,
+      merge.writes,
+      merge.counts
+    );
+    return isSaved ? merge : undefined;
   }
 }

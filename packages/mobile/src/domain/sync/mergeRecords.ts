@@ -39,9 +39,7 @@ function mergeRecord(
     return { location, isDirty: false, hasSynced: true };
   }
   const local = record.location;
-  const isAfterRemote = (time: string): boolean =>
-    Date.parse(time) > Date.parse(remote.updatedAt);
-  if (record.isDirty && isAfterRemote(local.updatedAt)) {
+  if (record.isDirty && isLater(local.updatedAt, remote.updatedAt)) {
     return { ...record, hasSynced: true };
   }
   const photoLocalUri = isPhotoReplaced(local, remote)
@@ -52,9 +50,13 @@ function mergeRecord(
     isDirty: false,
     hasSynced: true,
     unclampedTimes: [...(record.unclampedTimes ?? []), local.updatedAt].filter(
-      isAfterRemote
+      time => isLater(time, remote.updatedAt)
     ),
   };
+}
+
+function isLater(time: string, otherTime: string): boolean {
+  return Date.parse(time) > Date.parse(otherTime);
 }
 
 /** A null key means "not uploaded yet", so only two different keys conflict. */

@@ -2,25 +2,22 @@ import { v4 as generateUuid } from 'uuid';
 import type { Adapters } from '../../adapters/Adapters';
 import { PasskeyError } from '../../adapters/PasskeyProvider';
 import type { Ceremony, SessionResponse } from '../../api/ApiClient';
-import type { Account } from '../../domain/sync/account';
 import type { Store } from '../../store/Store';
 import { discardToken, runWithSession } from '../sync/session';
 import type { SyncService } from '../sync/SyncService';
 import { updateAndDeletePhotos } from '../sync/updateAndDeletePhotos';
 import {
-  eraseUnreferencedData,
-  getErasureChanges,
+  eraseLocalData,
   getSyncResetChanges,
+  type LocalDataOptions,
+  removeAccount,
+  updateAccount,
 } from './localData';
 import { runCeremony } from './runCeremony';
 import { getSignInErrorReason, SignInError } from './SignInError';
 
 export type SignInResult = 'signedIn' | 'cancelled' | 'accountChanged';
 export type AccountChangeChoice = 'merge' | 'discard' | 'cancel';
-
-interface LocalDataOptions {
-  keepLocations: boolean;
-}
 
 type AccountAdapters = Pick<
   Adapters,
@@ -91,7 +88,9 @@ export class AccountService {
       return;
     }
     if (choice === 'discard') {
-      await this.removeAccount({ keepLocations: false });
+      await removeAccount(this.store, this.adapters.photoStorage, {
+        keepLocations: false,
+      });
     }
     await this.startSession(session);
   }
@@ -113,9 +112,11 @@ export class AccountService {
     const { tokenStorage } = this.adapters;
     const token = await tokenStorage.getToken().catch(() => null);
     if (keepLocations) {
-      await this.updateAccount({ signedIn: false });
+      await updateAccount(this.store, { signedIn: false });
     } else {
-      await this.removeAccount({ keepLocations });
+      await removeAccount(this.store, this.adapters.photoStorage, {
+        keepLocations,
+      });
     }
     if (token !== null) {
       this.revokeToken(token);
@@ -123,28 +124,35 @@ export class AccountService {
     await discardToken(tokenStorage);
   }
 
-  /**
-   * Signed in, it rejects and erases nothing unless the server confirms. A guest
-   * has only local data, so `keepLocations` rejects: nothing would be deleted.
-   */
-  async deleteData({ keepLocations }: LocalDataOptions): Promise<void> {
-    const { apiClient, photoStorage, tokenStorage } = this.adapters;
-    if (this.store.getState().account?.signedIn) {
-      await runWithSession(this.store, tokenStorage, ({ token }) =>
-        apiClient.deleteAccount(token)
-      );
-    } else if (keepLocations) {
-      throw new Error('keepLocations is true, but no account is signed in');
+  /** For a guest `keepLocations` rejects, because nothing would be deleted. */
+  deleteData(options: LocalDataOptions): Promise<void> {
+    return this.store.getState().account?.signedIn || options.keepLocations
+      ? this.deleteAccount(options)
+      : this.deleteLocalData();
+  }
+
+  /** Rejects and erases nothing unless the server confirms. */
+  async deleteAccount({ keepLocations }: LocalDataOptions): Promise<void> {
+    const { apiClient, tokenStorage } = this.adapters;
+    await runWithSession(this.store, tokenStorage, ({ token }) =>
+      apiClient.deleteAccount(token)
+    );
+    if (keepLocations) {
+      await removeAccount(this.store, this.adapters.photoStorage, {
+        keepLocations,
+      });
+    } else {
+      await this.deleteLocalData();
     }
-    await this.removeAccount({ keepLocations });
     await discardToken(tokenStorage);
-    if (!keepLocations) {
-      await eraseUnreferencedData(this.store, photoStorage);
-    }
+  }
+
+  deleteLocalData(): Promise<void> {
+    return eraseLocalData(this.store, this.adapters.photoStorage);
   }
 
   dismissSessionExpiry(): Promise<void> {
-    return this.updateAccount({ isSessionExpired: false });
+    return updateAccount(this.store, { isSessionExpired: false });
   }
 
   private async startSession({
@@ -169,26 +177,6 @@ export class AccountService {
           }
     );
     void this.syncService.syncNow();
-  }
-
-  private async removeAccount({
-    keepLocations,
-  }: LocalDataOptions): Promise<void> {
-    // Records are removed before the account is written. If that write failed,
-    // a cursor that outlived its records would never download them again.
-    await this.updateAccount({ signedIn: false, cursor: null });
-    const getChanges = keepLocations ? getSyncResetChanges : getErasureChanges;
-    await updateAndDeletePhotos(
-      this.store,
-      this.adapters.photoStorage,
-      state => ({ ...getChanges(state), account: null })
-    );
-  }
-
-  private updateAccount(changes: Partial<Account>): Promise<void> {
-    return this.store.update(({ account }) =>
-      account ? { account: { ...account, ...changes } } : {}
-    );
   }
 
   /** Best effort: the server expires a session that is no longer used. */

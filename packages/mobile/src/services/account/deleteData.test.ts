@@ -111,3 +111,15 @@ describe('as a guest', () => {
     expect(phone.nicknames).toEqual(['Home']);
   });
 });
+
+test('deleteAccount erases nothing after the session has expired', async () => {
+  const { phone, server } = await setUpAccount();
+  server.expireSessions();
+  await phone.createLocation({ nickname: 'Home' });
+
+  await expect(
+    phone.accountService.deleteAccount({ keepLocations: false })
+  ).rejects.toThrow('no account is signed in');
+
+  expect(phone.nicknames).toEqual(['Home']);
+});

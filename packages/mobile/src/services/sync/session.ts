@@ -10,7 +10,7 @@ export interface Session {
 
 class SessionEndedError extends Error {
   constructor() {
-    super('The session is not signed in');
+    super('The session has ended, or no account is signed in');
   }
 }
 

@@ -46,7 +46,7 @@ export function formatTimeRange(startTime: string, endTime: string): string {
 }
 
 export function formatMonths(months: number[]): string {
-  return months.length === 0 || months.length === 12
+  return months.length === 0 || new Set(months).size === 12
     ? 'All year'
     : formatCyclicValues(months, 12, formatMonth);
 }
@@ -66,12 +66,14 @@ export function formatSweepDate(isoDate: string): string {
 
 function formatRuleDays(rule: SweepRule): string {
   if (rule.sweepDates.length > 0) {
-    return formatList([...rule.sweepDates].sort().map(formatSweepDate));
+    return formatList(
+      [...new Set(rule.sweepDates)].sort().map(formatSweepDate)
+    );
   }
   const weeks = [1, 2, 3, 4, 5, LAST_WEEK]
     .filter(week => rule.weeksOfMonth.includes(week))
     .map(formatWeekOfMonth);
-  if (rule.weekdays.length === 7) {
+  if (new Set(rule.weekdays).size === 7) {
     return weeks.length > 0 ? `${formatList(weeks)} Mon–Sun` : 'Every day';
   }
   const weekdays = formatCyclicValues(rule.weekdays, 7, weekday =>
@@ -90,7 +92,7 @@ function formatCyclicValues(
   formatValue: (value: number) => string
 ): string {
   const getNextValue = (value: number): number => (value % cycleLength) + 1;
-  const rangeStarts = values
+  const rangeStarts = [...new Set(values)]
     .filter(value => !values.some(other => getNextValue(other) === value))
     .sort((a, b) => a - b);
 

@@ -1,4 +1,5 @@
-import { getEpochDay, getZone } from './epochDay';
+import { parseTimeOfDay } from '../time';
+import { getEpochDay, getInstantMs, getZone } from './epochDay';
 import { findHoliday } from './holidays';
 import {
   getOccurrencesUntil,
@@ -44,9 +45,14 @@ export function findSuspensionHolidayName(
   occurrenceStart: string
 ): string | null {
   const zone = getZone(location.timezone);
-  const day = getEpochDay(Date.parse(occurrenceStart), zone);
+  const startMs = Date.parse(occurrenceStart);
+  const day = getEpochDay(startMs, zone);
   const excludesHolidays = location.rules
-    .filter(rule => findSweepDay(rule, day, day) !== null)
+    .filter(
+      rule =>
+        findSweepDay(rule, day, day) !== null &&
+        getInstantMs(day, parseTimeOfDay(rule.startTime), zone) === startMs
+    )
     .every(rule => rule.excludeHolidays);
   return excludesHolidays
     ? (findHoliday(day, location.timezone)?.name ?? null)

@@ -21,6 +21,7 @@ export class FakeAlertScheduler implements AlertScheduler {
   permission: PermissionStatus = 'undetermined';
   /** The driver's answer to the system prompt. */
   promptResponse: PermissionStatus = 'granted';
+  onPromptResponse?: (status: PermissionStatus) => void;
   isChannelBlocked = false;
   canUseExactAlarms = true;
   shouldFailSchedule = false;
@@ -81,6 +82,7 @@ export class FakeAlertScheduler implements AlertScheduler {
   async requestPermission(): Promise<void> {
     if (this.permission === 'undetermined') {
       this.permission = this.promptResponse;
+      this.onPromptResponse?.(this.promptResponse);
     }
   }
 

@@ -51,11 +51,17 @@ export type Address = z.infer<typeof addressSchema>;
 export type Location = z.infer<typeof locationSchema>;
 export type AddressStatus = Location['addressStatus'];
 
+/**
+ * A background write advances `updatedAt` by 1 ms. A driver's edit advances it
+ * further, so that it wins a merge against several of them.
+ */
+const MIN_EDIT_INTERVAL_MS = 10;
+
 /** Returns an `updatedAt` later than the previous one, even if the clock is behind. */
 export function getNextUpdatedAt(previousUpdatedAt: string, now: Date): string {
   const updatedAtMs = Math.max(
     now.getTime(),
-    Date.parse(previousUpdatedAt) + 1
+    Date.parse(previousUpdatedAt) + MIN_EDIT_INTERVAL_MS
   );
   return new Date(updatedAtMs).toISOString();
 }

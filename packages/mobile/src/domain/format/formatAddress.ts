@@ -1,6 +1,4 @@
-import type { Address, Location } from '../location';
-
-type AddressWithStatus = Address & Pick<Location, 'addressStatus'>;
+import type { Address } from '../location';
 
 /** Returns "800–898 Valencia St", or null without a street. */
 export function formatStreetLine(address: Address): string | null {
@@ -17,11 +15,14 @@ export function formatFullAddress(address: Address): string | null {
   return joinParts([formatStreetLine(address), formatCityLine(address)], ', ');
 }
 
-export function formatShortAddress(address: AddressWithStatus): string {
+export function formatShortAddress(
+  address: Address,
+  isPending: boolean
+): string {
   return (
     formatStreetLine(address) ??
     formatCityLine(address) ??
-    (address.addressStatus === 'pending' ? 'Address pending' : 'No address')
+    (isPending ? 'Address pending' : 'No address')
   );
 }
 

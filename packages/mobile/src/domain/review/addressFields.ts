@@ -1,0 +1,39 @@
+import { formatStreetLine } from '../format/formatAddress';
+import type { Address } from '../location';
+import { normalizeWhitespace } from '../text';
+
+/** The text of the address fields. `street` includes the house number. */
+export interface AddressFields {
+  street: string;
+  city: string;
+  postcode: string;
+}
+
+export const EMPTY_ADDRESS: Address = {
+  street: null,
+  houseRange: null,
+  city: null,
+  postcode: null,
+  countryCode: null,
+};
+
+export function createAddressFields(address: Address): AddressFields {
+  return {
+    street: formatStreetLine(address) ?? '',
+    city: address.city ?? '',
+    postcode: address.postcode ?? '',
+  };
+}
+
+export function buildTypedAddress(
+  fields: AddressFields,
+  countryCode: string | null
+): Address {
+  return {
+    street: normalizeWhitespace(fields.street) || null,
+    houseRange: null,
+    city: normalizeWhitespace(fields.city) || null,
+    postcode: normalizeWhitespace(fields.postcode) || null,
+    countryCode,
+  };
+}

@@ -1,0 +1,13 @@
+import type { Location } from '../location';
+
+/** Returns "Spot N", where N is the new location's number or the next unused one. */
+export function getDefaultNickname(locations: Location[]): string {
+  const nicknames = new Set(
+    locations.map(({ nickname }) => nickname.toLowerCase())
+  );
+  let number = locations.length + 1;
+  while (nicknames.has(`spot ${number}`)) {
+    number += 1;
+  }
+  return `Spot ${number}`;
+}

@@ -5,18 +5,6 @@ import { getUpcomingOccurrences } from '../../domain/schedule/occurrences';
 import type { LocationRecord } from '../../domain/sync/locationRecord';
 import type { Store } from '../../store/Store';
 
-/** The fields that Review collects. */
-export type NewLocation = Omit<
-  Location,
-  | 'photoRemoteKey'
-  | 'parkedHere'
-  | 'movedForOccurrence'
-  | 'muted'
-  | 'createdAt'
-  | 'updatedAt'
-  | 'deletedAt'
->;
-
 export type LocationChanges = Partial<
   Omit<Location, 'id' | 'createdAt' | 'updatedAt'>
 >;
@@ -43,25 +31,16 @@ export class LocationService {
   ) {}
 
   /** Idempotent for one `id`, so a double tap on Save creates one location. */
-  createLocation(newLocation: NewLocation): Promise<void> {
+  createLocation(draft: Location): Promise<void> {
     return this.store.update(({ records, locations }) => {
-      if (records.has(newLocation.id)) {
+      if (records.has(draft.id)) {
         return {};
       }
       if (locations.length >= MAX_LOCATION_COUNT) {
         throw new LocationLimitError();
       }
       const createdAt = this.adapters.clock.getNow().toISOString();
-      const location: Location = {
-        ...newLocation,
-        photoRemoteKey: null,
-        parkedHere: true,
-        movedForOccurrence: null,
-        muted: false,
-        createdAt,
-        updatedAt: createdAt,
-        deletedAt: null,
-      };
+      const location = { ...draft, createdAt, updatedAt: createdAt };
       return {
         upsertedRecords: [{ location, isDirty: true, hasSynced: false }],
       };

@@ -1,0 +1,35 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useAdapters, useServices } from '../../context/DependencyContext';
+import type { Location } from '../../domain/location';
+import { getLocationStatus } from '../../domain/schedule/status';
+import { useTransferParking } from '../shared/useTransferParking';
+
+/** Parks at a location, saving it first if it is new, and then schedules its alerts. */
+export function useParkAtLocation(
+  previousLocationId: string | undefined
+): UseMutationResult<Location, Error, Location> {
+  const { alerts, locations, store } = useServices();
+  const { clock } = useAdapters();
+  const transferParking = useTransferParking();
+
+  return useMutation({
+    mutationFn: async location => {
+      await (store.getState().records.has(location.id)
+        ? locations.setParkedHere(location.id, true)
+        : locations.createLocation(location));
+
+      const previous = store
+        .getState()
+        .locations.find(({ id }) => id === previousLocationId);
+      // Unless it is still Moved, the driver may have parked there again since.
+      if (
+        previous &&
+        getLocationStatus(previous, clock.getNow()).status === 'moved'
+      ) {
+        await transferParking(previous, location);
+      }
+      await alerts.requestPermission();
+      return location;
+    },
+  });
+}

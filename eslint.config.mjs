@@ -55,5 +55,10 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: hermesRules,
   },
+  {
+    files: ['packages/mobile/dev/standIns/**'],
+    // They implement asynchronous interfaces on synchronous browser APIs.
+    rules: { '@typescript-eslint/require-await': 'off' },
+  },
   importConfigs
 );

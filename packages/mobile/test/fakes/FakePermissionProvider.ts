@@ -11,6 +11,7 @@ export class FakePermissionProvider implements PermissionProvider {
   };
   /** The driver's answer to a system prompt. */
   promptResponse: PermissionStatus = 'granted';
+  onPromptResponse?: (name: PermissionName, status: PermissionStatus) => void;
   openSettingsCount = 0;
 
   async getStatus(name: PermissionName): Promise<PermissionStatus> {
@@ -20,6 +21,7 @@ export class FakePermissionProvider implements PermissionProvider {
   async requestPermission(name: PermissionName): Promise<PermissionStatus> {
     if (this.statuses[name] === 'undetermined') {
       this.statuses[name] = this.promptResponse;
+      this.onPromptResponse?.(name, this.promptResponse);
     }
     return this.statuses[name];
   }

@@ -39,13 +39,11 @@ const days = fc.constantFrom(...WEEKDAY_SPELLINGS).chain(names => {
     weekdays.map(weekday => names[weekday - 1]).join(separator);
   const weekdayList = fc.subarray(ALL_WEEKDAYS, { minLength: 1, maxLength: 3 });
   return fc.oneof(
-    fc
-      .tuple(weekdayList, listSeparator)
-      .map(([weekdays, separator]) => ({
-        weekdays,
-        text: printDays(weekdays, separator),
-        allowsWeeks: true,
-      })),
+    fc.tuple(weekdayList, listSeparator).map(([weekdays, separator]) => ({
+      weekdays,
+      text: printDays(weekdays, separator),
+      allowsWeeks: true,
+    })),
     fc
       .tuple(
         fc.subarray(ALL_WEEKDAYS, { minLength: 2, maxLength: 2 }),

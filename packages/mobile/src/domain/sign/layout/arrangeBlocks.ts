@@ -7,6 +7,7 @@ import {
   getVerticalOverlap,
   type FramedLine,
 } from './geometry';
+import { hasDayAndTime } from './lineWording';
 
 // Vertical gaps, in heights of the taller of two consecutive lines.
 const MAX_GAP_WITHIN_PARAGRAPH = 1.2;

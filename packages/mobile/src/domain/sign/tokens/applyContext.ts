@@ -31,6 +31,25 @@ const resolveMisreadTo: ContextRule = (token, getToken) => {
     : null;
 };
 
+/** "ON WED FRI" and "TUE THU ST" may be lists in which MON or SAT lost a letter. */
+const resolveTruncatedWeekday: ContextRule = (token, getToken) => {
+  if (token.text !== 'ON' && token.text !== 'ST') {
+    return null;
+  }
+  const step = token.text === 'ON' ? 1 : -1;
+  const hasConnector = hasKind(
+    getToken(step),
+    'and',
+    'separator',
+    'dash',
+    'through'
+  );
+  const neighbor = getToken(hasConnector ? 2 * step : step);
+  return neighbor?.kind === 'weekday' && !neighbor.text.includes('DAY')
+    ? { ...token, kind: 'fragment' }
+    : null;
+};
+
 /** "APRIL I", "NOV 3O" */
 const resolveMisreadDayOfMonth: ContextRule = (token, getToken) => {
   if (token.kind !== 'unknown' || !hasKind(getToken(-1), 'month')) {
@@ -118,6 +137,7 @@ const CONTEXT_RULES = [
   resolveIsolatedDate,
   resolveMisreadAmpersand,
   resolveMisreadTo,
+  resolveTruncatedWeekday,
   resolveMisreadDayOfMonth,
   resolveWeekNumber,
   resolveStreetName,

@@ -17,6 +17,7 @@ import { hasKind, type TokenValue } from './token';
 const ABBREVIATION_LENGTH = 3;
 /** An entry of this length tolerates two edits; a shorter one, one edit. */
 const LONG_WORD_LENGTH = 7;
+const MAX_EDIT_COUNT = 2;
 
 export interface Entry {
   spelling: string;
@@ -24,6 +25,11 @@ export interface Entry {
   key: string;
   /** Synonyms share one object. */
   value: TokenValue;
+}
+
+interface Candidate {
+  entry: Entry;
+  editLimit: number;
 }
 
 const entries = listDefinitions().flatMap(([value, words]) =>
@@ -42,6 +48,9 @@ const keyPrefixes = new Set(
   )
 );
 
+/** Filled on demand, to keep the work out of the app's launch. */
+const candidatesByLength: Record<number, Candidate[]> = {};
+
 export function findEntry(key: string): Entry | undefined {
   return entriesByKey.get(key);
 }
@@ -59,14 +68,10 @@ export function findHomoglyphEntry(text: string): Entry | undefined {
 export function findNearestEntries(text: string): Entry[] {
   let nearestEntries: Entry[] = [];
   let nearestDistance = Infinity;
-  for (const entry of entries) {
-    const editLimit = getEditLimit(text, entry);
-    if (
-      editLimit === 0 ||
-      Math.abs(entry.key.length - text.length) > editLimit
-    ) {
-      continue;
-    }
+  const candidates = (candidatesByLength[text.length] ??= listCandidates(
+    text.length
+  ));
+  for (const { entry, editLimit } of candidates) {
     const editCount = distance(text, entry.key);
     if (editCount > editLimit || editCount > nearestDistance) {
       continue;
@@ -82,19 +87,33 @@ export function findNearestEntries(text: string): Entry[] {
   return nearestEntries;
 }
 
-function getEditLimit(text: string, { key, value }: Entry): number {
-  const shorterLength = Math.min(text.length, key.length);
-  if (shorterLength < ABBREVIATION_LENGTH) {
+/** Lists the entries that a misread word of `length` characters may be. */
+function listCandidates(length: number): Candidate[] {
+  return entries
+    .filter(({ key }) => Math.abs(key.length - length) <= MAX_EDIT_COUNT)
+    .map(entry => ({ entry, editLimit: getEditLimit(length, entry) }))
+    .filter(
+      ({ entry, editLimit }) =>
+        editLimit >= Math.max(1, Math.abs(entry.key.length - length))
+    );
+}
+
+function getEditLimit(length: number, { key, value }: Entry): number {
+  const shorterLength = Math.min(length, key.length);
+  // A word that is repaired into a filler would be dropped without a warning.
+  if (
+    shorterLength < ABBREVIATION_LENGTH ||
+    hasKind(value, 'filler', 'unknown')
+  ) {
     return 0;
   }
   if (shorterLength === ABBREVIATION_LENGTH) {
     // Most three-letter strings are one edit from some entry.
-    return text.length <= key.length &&
-      hasKind(value, 'weekday', 'month', 'ordinal')
+    return length <= key.length && hasKind(value, 'weekday', 'month', 'ordinal')
       ? 1
       : 0;
   }
-  return key.length >= LONG_WORD_LENGTH ? 2 : 1;
+  return key.length >= LONG_WORD_LENGTH ? MAX_EDIT_COUNT : 1;
 }
 
 type Definition = [value: TokenValue, words: string];

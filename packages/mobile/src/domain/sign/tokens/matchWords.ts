@@ -103,10 +103,7 @@ function repairWord(token: Token): Token {
   if (homoglyphEntry) {
     return replaceWord(token, homoglyphEntry);
   }
-  // A word that is repaired into a filler would be dropped without a warning.
-  const candidates = findNearestEntries(token.text).filter(
-    ({ value }) => !hasKind(value, 'filler', 'unknown')
-  );
+  const candidates = findNearestEntries(token.text);
   const weekdays = candidates.filter(({ value }) => hasKind(value, 'weekday'));
   const [entry, ...equallyNearEntries] =
     weekdays.length > 0 ? weekdays : candidates;

@@ -15,11 +15,11 @@ const HTTP_URL_PATTERN = /^https?:\/\/[a-z\d.-]+(:\d+)?(\/[\w./-]*)?$/i;
 const DOMAIN_PATTERN = /^([a-z\d-]+\.)+[a-z][a-z\d-]+$/;
 
 const apiUrlSchema = z
-  .string('is required')
+  .string({ message: 'is required' })
   .regex(HTTP_URL_PATTERN, 'must be a URL without credentials or a query');
 
 const passkeyDomainSchema = z
-  .string('is required')
+  .string({ message: 'is required' })
   .regex(DOMAIN_PATTERN, 'must be a lowercase domain without a scheme or port');
 
 const debugSchema = z.object({

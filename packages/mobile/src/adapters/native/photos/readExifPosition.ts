@@ -1,6 +1,6 @@
 import { read } from '@dr.pogodin/react-native-fs';
 import { toByteArray } from 'base64-js';
-import { load as loadTags } from 'exifreader';
+import { ExifParserFactory } from 'ts-exif-parser';
 import { z } from 'zod';
 import type { Position } from '../../../domain/position';
 
@@ -15,17 +15,19 @@ const positionSchema = z
   // Android redacts a position by overwriting it with zeros.
   .refine(({ lat, lon }) => lat !== 0 || lon !== 0);
 
-/** Resolves to null when the position is absent, invalid or unreadable. */
+/** Resolves to null unless the image is a JPEG with a valid position. */
 export async function readExifPosition(
   imageUri: string
 ): Promise<Position | null> {
   try {
     const header = await read(imageUri, HEADER_BYTE_COUNT, 0, 'base64');
-    const { gps } = loadTags(toByteArray(header), {
-      expanded: true,
-      includeTags: { gps: true },
+    const { buffer } = new Uint8Array(toByteArray(header));
+    // Without its second argument, the library finds the global object with eval.
+    const { tags } = ExifParserFactory.create(buffer, globalThis).parse();
+    return positionSchema.parse({
+      lat: tags?.GPSLatitude,
+      lon: tags?.GPSLongitude,
     });
-    return positionSchema.parse({ lat: gps?.Latitude, lon: gps?.Longitude });
   } catch {
     return null;
   }

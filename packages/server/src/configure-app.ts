@@ -2,8 +2,10 @@ import type { NestApplicationOptions } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
+import { pinoHttp } from 'pino-http';
 import type { ServerConfig } from './config/environment.js';
 import { serverConfig } from './config/server.config.js';
+import { createLoggerOptions } from './logging/logger-options.js';
 
 export const APP_OPTIONS: NestApplicationOptions = {
   // Each route parses its own body: see common/body-parser.interceptor.ts.
@@ -18,6 +20,7 @@ export function configureApp(app: NestExpressApplication): void {
   app.useLogger(app.get(Logger));
   app.set('trust proxy', config.TRUSTED_PROXIES);
   app.set('etag', false);
+  app.use(pinoHttp(createLoggerOptions(config)));
   app.use(helmet());
   app.enableCors({ origin: config.CORS_ORIGINS });
 }

@@ -37,7 +37,16 @@ function spawnServer(environment = {}) {
       ...environment,
     },
   });
-  const server = { child, output: '', closed: once(child, 'close') };
+  const server = {
+    child,
+    output: '',
+    closed: once(child, 'close'),
+    waitForOutput(pattern: string | RegExp) {
+      return vi.waitUntil(() => this.output.match(pattern), {
+        timeout: 50_000,
+      });
+    },
+  };
   child.stdout.on('data', chunk => (server.output += chunk));
   child.stderr.on('data', chunk => (server.output += chunk));
   onTestFinished(async () => {
@@ -49,10 +58,7 @@ function spawnServer(environment = {}) {
 
 async function startSignedInServer() {
   const server = spawnServer();
-  const [, port] = await vi.waitUntil(
-    () => /Listening at \S+:(\d+)/.exec(server.output),
-    { timeout: 50_000 }
-  );
+  const [, port] = await server.waitForOutput(/Listening at \S+:(\d+)/);
   const url = `http://127.0.0.1:${port}`;
   const session = await createSession(supertest(url));
   const request = supertest.agent(url).auth(session.token, { type: 'bearer' });
@@ -91,9 +97,7 @@ it('survives the loss of idle database connections', async () => {
   const { server, postSync } = await startSignedInServer();
 
   await dropConnections();
-  await vi.waitUntil(() => server.output.includes('Idle connection removed'), {
-    timeout: 20_000,
-  });
+  await server.waitForOutput('Idle connection removed');
 
   await postSync().expect(200);
 });
@@ -130,13 +134,25 @@ it('logs paths but no token, coordinates or client address', async () => {
   await request.post('/sync').type('json').send('{"lat":37.7593,}').expect(400);
   await request.get('/unknown?lat=37.7593').expect(404);
   await request.get('/geocode/reverse?lat=37.7593&lon=-122.4213').expect(200);
-  await vi.waitUntil(
-    () => server.output.includes('"path":"/geocode/reverse"'),
-    { timeout: 20_000 }
-  );
+  await server.waitForOutput('"path":"/geocode/reverse"');
 
   expect(server.output).not.toContain(token);
   expect(server.output).not.toMatch(/37\.7593|122\.4213|127\.0\.0\.1/);
+});
+
+it('logs a database error without the failing row', async () => {
+  const { server, postSync, userId } = await startSignedInServer();
+  await database.query(
+    'ALTER TABLE locations ADD CONSTRAINT always_fails CHECK (false) NOT VALID'
+  );
+  onTestFinished(async () => {
+    await database.query('ALTER TABLE locations DROP CONSTRAINT always_fails');
+  });
+
+  await postSync().expect(500);
+  await server.waitForOutput('always_fails');
+
+  expect(server.output).not.toContain(userId);
 });
 
 it('refuses to start in production without relying-party settings', async () => {

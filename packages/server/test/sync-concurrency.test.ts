@@ -88,12 +88,10 @@ describe('between the authentication of a request and its write', () => {
       .get(SessionsService)
       .authenticateToken(device.token);
     await interrupt();
-    return firstServer.app
-      .get(SyncService)
-      .syncLocations(session!.account, {
-        cursor: device.cursor,
-        locations: [createLocation()],
-      });
+    return firstServer.app.get(SyncService).syncLocations(session!.account, {
+      cursor: device.cursor,
+      locations: [createLocation()],
+    });
   }
 
   it('another device’s write is not skipped', async () => {

@@ -21,6 +21,12 @@ const ES256 = -7;
 const RS256 = -257;
 const ALGORITHM_IDS = [ES256, RS256];
 
+interface VerificationPolicy {
+  expectedRPID: string;
+  expectedOrigin: string[];
+  requireUserVerification: true;
+}
+
 function getAndroidOrigin(fingerprint: string): string {
   const digest = Buffer.from(fingerprint.replaceAll(':', ''), 'hex');
   return `android:apk-key-hash:${digest.toString('base64url')}`;
@@ -34,14 +40,18 @@ export function refuseCredential(reason: unknown): never {
 @Injectable()
 export class WebAuthnService {
   private readonly rpId: string;
-  private readonly origins: string[];
+  private readonly verificationPolicy: VerificationPolicy;
 
   constructor(@Inject(serverConfig.KEY) config: ServerConfig) {
     this.rpId = config.WEBAUTHN_RP_ID;
-    this.origins = [
-      ...config.WEBAUTHN_ORIGINS,
-      ...config.ANDROID_CERT_FINGERPRINTS.map(getAndroidOrigin),
-    ];
+    this.verificationPolicy = {
+      expectedRPID: this.rpId,
+      expectedOrigin: [
+        ...config.WEBAUTHN_ORIGINS,
+        ...config.ANDROID_CERT_FINGERPRINTS.map(getAndroidOrigin),
+      ],
+      requireUserVerification: true,
+    };
   }
 
   createRegistrationOptions(
@@ -81,9 +91,7 @@ export class WebAuthnService {
       response: { ...credential, clientExtensionResults: {} },
       supportedAlgorithmIDs: ALGORITHM_IDS,
       expectedChallenge,
-      expectedOrigin: this.origins,
-      expectedRPID: this.rpId,
-      requireUserVerification: true,
+      ...this.verificationPolicy,
     }).catch(refuseCredential);
     if (!result.verified) {
       refuseCredential('invalid attestation');
@@ -104,9 +112,7 @@ export class WebAuthnService {
       response: { ...credential, clientExtensionResults: {} },
       credential: passkey,
       expectedChallenge,
-      expectedOrigin: this.origins,
-      expectedRPID: this.rpId,
-      requireUserVerification: true,
+      ...this.verificationPolicy,
     }).catch(refuseCredential);
     if (!result.verified) {
       refuseCredential('invalid signature');

@@ -13,6 +13,7 @@ import {
   resolveDate,
 } from './printedDate';
 import { isRangeEnd, readList, type ListItem } from './readList';
+import { MAX_WEEK } from './readWeeks';
 
 type ListedDate = PrintedDate & { weekday?: number };
 
@@ -48,7 +49,7 @@ export function readDates(
   };
 }
 
-/** Reads what is left of the date in "WED APR", "WED 4/1S" or "WED 4-15". */
+/** Reads what is left of the date in "WED APR", "WED 15TH" or "WED 4-15". */
 export function readDamagedDate(
   tokens: Token[],
   index: number
@@ -57,17 +58,18 @@ export function readDamagedDate(
   if (!hasKind(tokens[index - 1], 'weekday')) {
     return null;
   }
-  if (
+  const lacksDay =
     hasKind(first, 'month') &&
-    ![second, third].some(token => hasKind(token, 'dash', 'through'))
-  ) {
+    ![second, third].some(token => hasKind(token, 'dash', 'through'));
+  const lacksMonth = (getValue(first, 'ordinal') ?? 0) > MAX_WEEK;
+  if (lacksDay || lacksMonth) {
     return { value: [{ kind: 'invalidDate' }], nextIndex: index + 1 };
   }
   const isDashedDate =
     hasKind(second, 'dash') &&
     hasKind(third, 'number') &&
     hasKind(tokens[index + 3], 'timeRange');
-  return hasKind(first, 'number', 'unknown') &&
+  return [first, third].some(token => hasKind(token, 'number')) &&
     (second?.text === '/' || isDashedDate)
     ? { value: [{ kind: 'invalidDate' }], nextIndex: index + 3 }
     : null;

@@ -3,15 +3,19 @@ import { resolveTimeRange, type ClockTime } from '../timeRange';
 import { hasKind, type Token } from '../tokens/token';
 import type { PhraseMatch } from './phrase';
 
-/** Reads "8-10" or "8AM-10", which are times only if they are not part of a date. */
+/** Reads "8-10", "8AM-10" or "8 10AM", which are times unless they are in a date. */
 export function readIncompleteTimeRange(
   tokens: Token[],
   index: number
 ): PhraseMatch | null {
-  const nextIndex = index + 3;
+  const hasSeparator = hasKind(tokens[index + 1], 'dash', 'through');
+  const endIndex = hasSeparator ? index + 2 : index + 1;
+  const nextIndex = endIndex + 1;
   const start = getClockTime(tokens[index]);
-  const end = getClockTime(tokens[index + 2]);
-  if (!start || !end || !hasKind(tokens[index + 1], 'dash', 'through')) {
+  const end = getClockTime(tokens[endIndex]);
+  const isBare =
+    hasKind(tokens[index], 'number') && hasKind(tokens[endIndex], 'number');
+  if (!start || !end || (isBare && !hasSeparator)) {
     return null;
   }
   // "CALL 3-1-1"
@@ -22,8 +26,6 @@ export function readIncompleteTimeRange(
     return { value: [{ kind: 'unknown' }], nextIndex: nextIndex + 2 };
   }
   // "ORD 9-12"
-  const isBare =
-    hasKind(tokens[index], 'number') && hasKind(tokens[index + 2], 'number');
   if (isBare && hasKind(tokens[index - 1], 'unknown')) {
     return null;
   }

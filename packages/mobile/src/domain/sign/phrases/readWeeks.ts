@@ -4,7 +4,7 @@ import type { Match, PhraseMatch } from './phrase';
 import { readDayList, type DayList } from './readDayList';
 import { expandList, isRangeEnd, readValueList } from './readList';
 
-const MAX_WEEK = 5;
+export const MAX_WEEK = 5;
 
 interface WeekList extends Match<number[]> {
   isSupported: boolean;

@@ -7,7 +7,7 @@ import { isUnusuallyLong } from '../timeRange';
 import { applyModifiers } from './applyModifiers';
 import { findUnreadText } from './findUnreadText';
 import { groupClauses } from './groupClauses';
-import { resolveDays } from './resolveDays';
+import { resolveDays, type DaySelection } from './resolveDays';
 import type { DraftReading, RuleDraft } from './ruleDraft';
 import { hasPhrase, type Sign } from './sign';
 
@@ -82,7 +82,7 @@ function buildClauseRules(clause: Phrase[], today: number): RuleDraft[] {
   return selections.flatMap(days =>
     times.map((time): RuleDraft => {
       const warnings = [...days.warnings];
-      if (isPossiblyTable) {
+      if (isPossiblyTable || restatesWeekday(days, selections)) {
         warnings.push({ kind: 'ambiguousGrouping' });
       }
       if (isUnusuallyLong(time.range)) {
@@ -103,6 +103,20 @@ function buildClauseRules(clause: Phrase[], today: number): RuleDraft[] {
         warnings,
       };
     })
+  );
+}
+
+/** "MONDAY / 1ST & 3RD MONDAY" may not mean every Monday. */
+function restatesWeekday(
+  { fields }: DaySelection,
+  selections: DaySelection[]
+): boolean {
+  const monthlyWeekdays = selections.flatMap(other =>
+    other.fields.weeksOfMonth.length > 0 ? other.fields.weekdays : []
+  );
+  return (
+    fields.weeksOfMonth.length === 0 &&
+    fields.weekdays.some(weekday => monthlyWeekdays.includes(weekday))
   );
 }
 

@@ -1,11 +1,18 @@
-import { getDurationMinutes } from '../timeRange';
+import { quoteExcerpt } from '../excerpt';
+import { isSchedulePhrase } from '../phrases/phrase';
+import type { WarningCause } from '../signReading';
+import { isUnusuallyLong } from '../timeRange';
 import { hasKind } from '../tokens/token';
 import { buildRules } from './buildRules';
 import type { DraftReading, RuleDraft } from './ruleDraft';
-import { hasDaysOrTime, hasPhrase, isRestriction, type Sign } from './sign';
-
-/** Rush-hour and overnight bans take more of the week than most sweeps do. */
-const MAX_TYPICAL_WEEKLY_MINUTES = 9 * 60;
+import { isTypicalSweep } from './scheduleShape';
+import {
+  hasDaysOrTime,
+  hasPhrase,
+  isRestriction,
+  isRestrictionWithoutSchedule,
+  type Sign,
+} from './sign';
 
 /** A sign without the wording of another restriction, with its rules. */
 export interface Candidate extends DraftReading {
@@ -35,10 +42,13 @@ export function listCandidates(allSigns: Sign[], today: number): Candidate[] {
       (!followsFooter && mayOwnSchedule(previousSign, sign));
 
     const { drafts, warnings } = buildRules(sign, today);
-    const mayEndEarlier = lacksSchedule(nextSign) && !sign.hasSweepingFooter;
+    const hasAllDayRule = drafts.some(({ rule }) => isUnusuallyLong(rule));
+    const mayEndEarlier =
+      !sign.hasSweepingFooter &&
+      (hasAllDayRule || isRestrictionWithoutSchedule(nextSign));
     return {
       drafts: mayEndEarlier ? removeTrailingSchedules(drafts) : drafts,
-      warnings,
+      warnings: [...warnings, ...quoteDetachedModifiers(nextSign)],
       sign,
       previousSign,
       nextSign,
@@ -47,22 +57,11 @@ export function listCandidates(allSigns: Sign[], today: number): Candidate[] {
   });
 }
 
-export function isTypicalSweep({ drafts }: Pick<Candidate, 'drafts'>): boolean {
-  return drafts.every(
-    ({ rule }) =>
-      getDurationMinutes(rule) * rule.weekdays.length <=
-      MAX_TYPICAL_WEEKLY_MINUTES
-  );
-}
-
-function lacksSchedule(sign: Sign | undefined): sign is Sign {
-  return !!sign && isRestriction(sign) && !hasDaysOrTime(sign);
-}
-
 function mayOwnSchedule(neighbor: Sign | undefined, sign: Sign): boolean {
   // One sign does not say both "NO PARKING" and "2 HOUR PARKING".
   return (
-    lacksSchedule(neighbor) &&
+    !!neighbor &&
+    isRestrictionWithoutSchedule(neighbor) &&
     !(
       hasPhrase(sign, 'noParking') &&
       hasPhrase(neighbor, 'timeLimit', 'noStopping')
@@ -85,4 +84,13 @@ function removeTrailingSchedules(drafts: RuleDraft[]): RuleDraft[] {
       ...draft,
       warnings: [...draft.warnings, { kind: 'ambiguousSign' }],
     }));
+}
+
+/** In "TUE 8-10AM / PERMITS NOT VALID / APR-NOV", the season may be the sweep's. */
+function quoteDetachedModifiers(nextSign: Sign | undefined): WarningCause[] {
+  return nextSign && isRestrictionWithoutSchedule(nextSign)
+    ? nextSign.phrases
+        .filter(isSchedulePhrase)
+        .map(phrase => quoteExcerpt('unparsedText', phrase))
+    : [];
 }

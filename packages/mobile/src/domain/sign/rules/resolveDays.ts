@@ -66,21 +66,24 @@ function selectDates(clause: Phrase[], today: number): DaySelection {
     printedWeekdays.length === 0 ||
     printedWeekdays.includes(getWeekday(epochDay));
 
+  // "MON-FRI APR 6-17" selects weekdays; "MON APR 6 - FRI APR 17" names the ends.
+  const namesRangeEnds = datePhrases.some(
+    ({ isRange, weekdays }) => isRange && weekdays.length > 0
+  );
   const epochDays = sortUnique(
     datePhrases.flatMap(phrase => {
-      // "MON-FRI APR 6-17" selects weekdays; "MON APR 6 - FRI APR 17" names the ends.
-      const isFiltered =
-        phrase.isRange &&
-        phrase.weekdays.length === 0 &&
-        phrase.epochDays.some(isOnPrintedWeekday);
-      return isFiltered
-        ? phrase.epochDays.filter(isOnPrintedWeekday)
+      const selectedDays = phrase.epochDays.filter(isOnPrintedWeekday);
+      return phrase.isRange && !namesRangeEnds && selectedDays.length > 0
+        ? selectedDays
         : phrase.epochDays;
     })
   );
 
   const warnings: WarningCause[] = [];
-  const mismatchedDay = epochDays.find(
+  const namedDays = namesRangeEnds
+    ? [...epochDays.slice(0, 1), ...epochDays.slice(-1)]
+    : epochDays;
+  const mismatchedDay = namedDays.find(
     epochDay => !isOnPrintedWeekday(epochDay)
   );
   const hasWeekdayWithoutDate =

@@ -1,19 +1,18 @@
 import { mergeExcerpts, quoteExcerpt } from '../excerpt';
 import { isSchedulePhrase } from '../phrases/phrase';
 import type { WarningCause } from '../signReading';
-import { getDurationMinutes, isUnusuallyLong } from '../timeRange';
+import { isUnusuallyLong } from '../timeRange';
 import { hasKind } from '../tokens/token';
-import {
-  isTypicalSweep,
-  listCandidates,
-  type Candidate,
-} from './listCandidates';
+import { listCandidates, type Candidate } from './listCandidates';
 import type { DraftReading, RuleDraft } from './ruleDraft';
+import {
+  hasEqualDuration,
+  hasNestedWeekdays,
+  isNightSweep,
+  isShorterThanWorkday,
+  isTypicalSweep,
+} from './scheduleShape';
 import { hasDaysOrTime, hasPhrase, isRestriction, type Sign } from './sign';
-
-/** The longest sweep that repeats on several days of the week. */
-const MAX_REPEATED_SWEEP_MINUTES = 7 * 60;
-const NIGHT_SWEEP_END_TIME = '08:00';
 
 /**
  * Selects the sweeping signs of a pole and returns their rules. A sign is labeled
@@ -104,19 +103,24 @@ function selectUnlabeled(
       isAboveCroppedTimeLimit(candidate)
   );
   const typical = eligible.filter(isTypicalSweep);
-  if (typical.length > 0) {
-    return typical;
+  return typical.length > 0
+    ? typical
+    : eligible.filter(candidate =>
+        mayBeFrequentSweep(candidate, hasRestrictions)
+      );
+}
+
+/** The more other wording there is, the more a schedule must resemble a sweep. */
+function mayBeFrequentSweep(
+  candidate: Candidate,
+  hasRestrictions: boolean
+): boolean {
+  const { sign } = candidate;
+  if (hasPhrase(sign, 'parking')) {
+    return isNightSweep(candidate);
   }
-  return eligible.filter(({ sign, drafts }) => {
-    const hasOtherWording =
-      hasRestrictions || hasPhrase(sign, 'unknown', 'parking');
-    return (
-      !hasOtherWording ||
-      drafts.every(
-        ({ rule }) => getDurationMinutes(rule) <= MAX_REPEATED_SWEEP_MINUTES
-      )
-    );
-  });
+  const hasOtherWording = hasRestrictions || hasPhrase(sign, 'unknown');
+  return !hasOtherWording || isShorterThanWorkday(candidate);
 }
 
 /** A time limit prints its schedule below its heading, where the photo may end. */
@@ -135,6 +139,7 @@ function isAmbiguous(candidate: Candidate, hasRestrictions: boolean): boolean {
   if (isLabeled(candidate)) {
     return (
       sign.hasGuessedStart ||
+      hasNestedWeekdays(candidate) ||
       hasPhrase(sign, 'restriction', 'anyTime') ||
       (hasPhrase(sign, 'noStopping') && !isTypicalSweep(candidate))
     );
@@ -178,19 +183,6 @@ function quoteIncompleteSchedule({ sign, drafts }: Candidate): WarningCause[] {
     : [];
 }
 
-function isNightSweep({ drafts }: Candidate): boolean {
-  return drafts.every(
-    ({ rule }) => rule.endTime <= NIGHT_SWEEP_END_TIME && !isUnusuallyLong(rule)
-  );
-}
-
 function isLabeled({ sign }: Candidate): boolean {
   return hasPhrase(sign, 'sweeping');
-}
-
-function hasEqualDuration(candidates: Candidate[]): boolean {
-  const durations = candidates.map(
-    ({ drafts: [draft] }) => draft && getDurationMinutes(draft.rule)
-  );
-  return new Set(durations).size === 1;
 }

@@ -50,3 +50,7 @@ export function isRestriction(sign: Sign): boolean {
     !hasPhrase(sign, 'sweeping')
   );
 }
+
+export function isRestrictionWithoutSchedule(sign: Sign | undefined): boolean {
+  return !!sign && isRestriction(sign) && !hasDaysOrTime(sign);
+}

@@ -1,9 +1,4 @@
-import {
-  filterPhrases,
-  isDayPhrase,
-  isSchedulePhrase,
-  type Phrase,
-} from '../phrases/phrase';
+import { filterPhrases, isDayPhrase, type Phrase } from '../phrases/phrase';
 import { isUnusuallyLong } from '../timeRange';
 import { hasKind } from '../tokens/token';
 import {
@@ -14,6 +9,7 @@ import {
   hasDaysOrTime,
   hasPhrase,
   isRestriction,
+  isRestrictionWithoutSchedule,
   type Sign,
 } from './sign';
 
@@ -29,12 +25,16 @@ export function splitSigns(phrases: Phrase[]): Sign[] {
     )
   );
   const signs: Sign[] = [];
-  for (const phrase of phrases) {
+  for (const [index, phrase] of phrases.entries()) {
     let sign = signs.at(-1);
-    if (!sign || startsNextSign(phrase, sign)) {
+    if (!sign || startsNextSign(phrase, phrases[index + 1], sign)) {
       sign = createSign(false);
       signs.push(sign);
-    } else if (sweepingSignStarts.has(phrase) && isFinishedOtherSign(sign)) {
+    } else if (
+      sweepingSignStarts.has(phrase) &&
+      (isFinishedOtherSign(sign) ||
+        isSeparateDailyBan(sign, signs.at(-2), phrase))
+    ) {
       sign = createSign(true);
       signs.push(sign);
     }
@@ -43,7 +43,11 @@ export function splitSigns(phrases: Phrase[]): Sign[] {
   return mergeContinuations(signs);
 }
 
-function startsNextSign(phrase: Phrase, sign: Sign): boolean {
+function startsNextSign(
+  phrase: Phrase,
+  nextPhrase: Phrase | undefined,
+  sign: Sign
+): boolean {
   // Some cities head their sweeping signs "NO STOPPING", so it names no subject.
   const hasOtherSubject =
     isRestriction(sign) &&
@@ -54,18 +58,18 @@ function startsNextSign(phrase: Phrase, sign: Sign): boolean {
         hasOtherSubject ||
         (hasPhrase(sign, 'sweeping') && hasCompleteSchedule(sign))
       );
-    case 'noParking':
+    case 'noParking': {
+      const startsSecondSide =
+        endsWithOneOfTwoSides(sign) && !hasKind(nextPhrase, 'anyTime');
+      return hasOtherSubject || (hasDaysOrTime(sign) && !startsSecondSide);
+    }
     case 'noStopping':
-      return (
-        hasOtherSubject ||
-        (hasDaysOrTime(sign) &&
-          !(phrase.kind === 'noParking' && endsWithOneOfTwoSides(sign)))
-      );
+      return hasOtherSubject || hasDaysOrTime(sign);
     case 'parking':
     case 'restriction':
       return hasDaysOrTime(sign);
     case 'timeLimit':
-      return true;
+      return !hasPhrase(sign, 'timeLimit') || hasDaysOrTime(sign);
     default:
       return (
         sign.hasSweepingFooter &&
@@ -128,6 +132,26 @@ function isFinishedOtherSign(sign: Sign): boolean {
   );
 }
 
+/**
+ * A daily sweep leaves no need for a second schedule. A label directly below a
+ * daily ban is its own, unless a heading such as "SNOW ROUTE" is above the ban.
+ */
+function isSeparateDailyBan(
+  sign: Sign,
+  previousSign: Sign | undefined,
+  nextPhrase: Phrase
+): boolean {
+  return (
+    hasCompleteSchedule(sign) &&
+    !hasPhrase(sign, 'sweeping') &&
+    (nextPhrase.kind !== 'sweeping' ||
+      isRestrictionWithoutSchedule(previousSign)) &&
+    filterPhrases(sign.phrases, 'days').some(
+      ({ weekdays }) => weekdays.length === 7
+    )
+  );
+}
+
 function mergeContinuations(signs: Sign[]): Sign[] {
   const mergedSigns: Sign[] = [];
   for (const sign of signs) {
@@ -146,11 +170,9 @@ function mergeContinuations(signs: Sign[]): Sign[] {
  * or "TUE 8-10AM / NO PARKING / APR-NOV".
  */
 function isContinuation(sign: Sign, previous: Sign): boolean {
-  if (
-    isRestriction(sign) ||
-    isRestriction(previous) ||
-    hasPhrase(sign, 'parking')
-  ) {
+  const mayBeTimeLimit =
+    hasPhrase(sign, 'parking') && !hasPhrase(sign, 'sweeping');
+  if (isRestriction(sign) || isRestriction(previous) || mayBeTimeLimit) {
     return false;
   }
   const repeatsPart = (['noParking', 'sweeping', 'timeRange'] as const).some(

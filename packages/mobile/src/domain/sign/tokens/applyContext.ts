@@ -50,6 +50,14 @@ const resolveTruncatedWeekday: ContextRule = (token, getToken) => {
     : null;
 };
 
+/** "OF THU MONTH" */
+const resolveMisreadThe: ContextRule = (token, getToken) =>
+  token.kind === 'weekday' &&
+  getToken(-1)?.text === 'OF' &&
+  hasKind(getToken(1), 'monthly')
+    ? { ...token, kind: 'fragment' }
+    : null;
+
 /** "APRIL I", "NOV 3O" */
 const resolveMisreadDayOfMonth: ContextRule = (token, getToken) => {
   if (token.kind !== 'unknown' || !hasKind(getToken(-1), 'month')) {
@@ -89,9 +97,9 @@ const resolveWeekNumber: ContextRule = (token, getToken) => {
     : null;
 };
 
-/** "3RD AVE" is not week 3. */
+/** "3RD AVE" is not week 3, and "CHURCH ST" is not a restriction. */
 const resolveStreetName: ContextRule = (token, getToken) =>
-  token.kind === 'ordinal' &&
+  hasKind(token, 'ordinal', 'restriction') &&
   hasKind(getToken(1), 'street') &&
   !hasKind(getToken(-1), 'month')
     ? { ...token, kind: 'unknown' }
@@ -137,6 +145,7 @@ const CONTEXT_RULES = [
   resolveIsolatedDate,
   resolveMisreadAmpersand,
   resolveMisreadTo,
+  resolveMisreadThe,
   resolveTruncatedWeekday,
   resolveMisreadDayOfMonth,
   resolveWeekNumber,

@@ -5,9 +5,10 @@ const DASHES = /[-\u2010-\u2015\u2043\u2212\u2500\u30fc\u4e00~=_]+/g;
 const STROKE_IN_NUMBER = /[|!](?=\d|[AP]M|\/\d)|(?<=\b\d)[|!]/g;
 const COLON_VARIANT = /(\d)[.;](?=[0-5]\d)/g;
 const LIST_PUNCTUATION = /[,;•·]/g;
-const OTHER_CHARACTERS = /[^A-Z0-9:,/&+-]+/g;
+/** Other scripts are kept, so that their words are reported as not understood. */
+const OTHER_CHARACTERS = /[^A-Z0-9\u0370-\u1fff\u3041-\ud7a3:,/&+-]+/g;
 
-/** Reduces `text` to upper-case ASCII letters, digits, ":,/&+-" and single spaces. */
+/** Reduces `text` to upper-case letters, digits, ":,/&+-" and single spaces. */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFKD')

@@ -7,7 +7,7 @@ const YEAR = '((?:20)?\\d\\d)';
 const MISREAD_NUMBER = '([0-9OILZSGB]{1,2})';
 const NUMBER_START = '(?<![\\d:])';
 /** Not within a number, and not before the rest of a time. */
-const DATE_END = '(?!\\d|:\\d| ?[AP] ?M?\\b)';
+const DATE_END = '(?!\\d|:\\d|[A-Z]\\b| ?[AP] ?M?\\b)';
 
 /** Time limits and numeric dates, whose digits must not be read as times. */
 export const NUMBER_PATTERNS: TokenPattern[] = [

@@ -1,5 +1,6 @@
 import { foldHomoglyphs } from './homoglyphs';
 import { findEntry, findHomoglyphEntry, findNearestEntries } from './lexicon';
+import { hasKind } from './token';
 
 /** Bounds the quadratic search; no line of a sign is longer. */
 const MAX_WORD_LENGTH = 48;
@@ -54,7 +55,7 @@ function isKnownPart(word: string, start: number, end: number): boolean {
     return SHORT_PARTS.includes(part);
   }
   const entry = findHomoglyphEntry(part);
-  return entry !== undefined && entry.value.kind !== 'fragment';
+  return entry !== undefined && !hasKind(entry.value, 'fragment', 'unknown');
 }
 
 /** Splits "APRILI" or "NOV3O" into a month and its day. */

@@ -23,7 +23,8 @@ const SPLIT_HOUR_TIME = `1 [12](?::${MINUTE})? ?${MERIDIEM}`;
 
 const SEPARATOR = '-(?: ?TO ?-)?|TO|THRU|THROUGH|UNTIL|TILL?';
 const MISREAD_TO = '[T17I][O0Q]|T';
-const ANY_SHORT_TEXT = '[A-Z0-9:,/&+-]{1,2}?';
+/** A digit after a dash is part of the hour. */
+const ANY_SHORT_TEXT = '(?!-\\d)[A-Z0-9:,/&+-]{1,2}?';
 
 /** Not within a number, and not at the last letter of a word such as "FRI". */
 const TIME_START = '(?:\\b|(?<=[A-Z])(?=\\d|NOON|MID))(?<!\\d:)';
@@ -46,6 +47,12 @@ export const TIME_PATTERNS: TokenPattern[] = [
     prefix: 'BETWEEN (?:THE HOURS OF )?',
     start: `${MARKED_TIME}|${CLOCK}`,
     separator: `AND|&|${SEPARATOR}`,
+  }),
+  // MONDAY 1 1AM-1PM, but not APR 1 1AM-3AM
+  createRangePattern({
+    prefix: '(?<=^|DAYS? |ING )',
+    start: SPLIT_HOUR_TIME,
+    isGuess: true,
   }),
   // 8AM-10AM
   createRangePattern({}),

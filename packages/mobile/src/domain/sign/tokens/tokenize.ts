@@ -9,7 +9,7 @@ import type { Token } from './token';
 const TOKEN_PATTERNS = [...NUMBER_PATTERNS, ...TIME_PATTERNS];
 /** Replaces matched text. Normalized text never contains it. */
 const PLACEHOLDER = '#';
-const WORD_OR_SYMBOL = /[A-Z0-9]+|[^ :]/g;
+const WORD_OR_SYMBOL = /[A-Z0-9]+|[^ -~]+|[^ :]/g;
 
 /**
  * Converts consecutive lines to tokens. A line break counts as a space, so a

@@ -11,18 +11,13 @@ import {
 import { SyncService } from '../../src/services/sync/SyncService';
 import { Store } from '../../src/store/Store';
 import { buildLocation } from '../builders';
-import { FakeAppStateMonitor } from '../fakes/FakeAppStateMonitor';
+import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import type { FakeClock } from '../fakes/FakeClock';
-import { FakeGeocoder } from '../fakes/FakeGeocoder';
-import { FakeKeyValueStorage } from '../fakes/FakeKeyValueStorage';
-import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
 import {
   type FakeKeychain,
   FakePasskeyProvider,
 } from '../fakes/FakePasskeyProvider';
-import { FakePhotoStorage } from '../fakes/FakePhotoStorage';
 import type { FakeServer } from '../fakes/FakeServer';
-import { FakeTokenStorage } from '../fakes/FakeTokenStorage';
 
 /** The fakes use no real timer, so one turn of the event loop completes all work. */
 export function flushPromises(): Promise<void> {
@@ -41,21 +36,14 @@ export class TestDevice {
   private subscriptions: Unsubscribe[] = [];
 
   constructor(server: FakeServer, clock: FakeClock, keychain?: FakeKeychain) {
-    const networkMonitor = new FakeNetworkMonitor();
     this.adapters = {
-      apiClient: server.createClient(networkMonitor),
-      appStateMonitor: new FakeAppStateMonitor(),
+      ...createFakeAdapters(clock, server),
       clock: {
         getNow: () => new Date(clock.getNow().getTime() + this.clockSkewMs),
         getTimezone: () => clock.getTimezone(),
         setTimeout: clock.setTimeout.bind(clock),
       },
-      geocoder: new FakeGeocoder(networkMonitor),
-      keyValueStorage: new FakeKeyValueStorage(),
-      networkMonitor,
       passkeyProvider: new FakePasskeyProvider(keychain),
-      photoStorage: new FakePhotoStorage(),
-      tokenStorage: new FakeTokenStorage(),
     };
   }
 

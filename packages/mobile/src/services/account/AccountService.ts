@@ -21,6 +21,7 @@ export type AccountChangeChoice = 'merge' | 'discard' | 'cancel';
 
 type AccountAdapters = Pick<
   Adapters,
+  | 'alertScheduler'
   | 'apiClient'
   | 'networkMonitor'
   | 'passkeyProvider'
@@ -124,13 +125,6 @@ export class AccountService {
     await discardToken(tokenStorage);
   }
 
-  /** For a guest `keepLocations` rejects, because nothing would be deleted. */
-  deleteData(options: LocalDataOptions): Promise<void> {
-    return this.store.getState().account?.signedIn || options.keepLocations
-      ? this.deleteAccount(options)
-      : this.deleteLocalData();
-  }
-
   /** Rejects and erases nothing unless the server confirms. */
   async deleteAccount({ keepLocations }: LocalDataOptions): Promise<void> {
     const { apiClient, tokenStorage } = this.adapters;
@@ -147,8 +141,10 @@ export class AccountService {
     await discardToken(tokenStorage);
   }
 
-  deleteLocalData(): Promise<void> {
-    return eraseLocalData(this.store, this.adapters.photoStorage);
+  async deleteLocalData(): Promise<void> {
+    await eraseLocalData(this.store, this.adapters.photoStorage);
+    // Displayed notifications name locations too.
+    await this.adapters.alertScheduler.cancelAll();
   }
 
   dismissSessionExpiry(): Promise<void> {

@@ -1,12 +1,17 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { Portal } from '@gorhom/portal';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Animated, { FadeOut } from 'react-native-reanimated';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -30,52 +35,58 @@ export function Sheet({
   onClose,
   children,
 }: SheetProps): ReactNode {
-  const modalRef = useRef<BottomSheetModal>(null);
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { height } = useSafeAreaFrame();
   useSheetRegistration();
   useAndroidBackButton(onClose);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    modalRef.current?.present();
-  }, []);
-
-  function handleDismiss(): void {
-    // An unmounted sheet also animates out; that must not close its successor.
-    if (modalRef.current) {
-      onClose();
-    }
-  }
+  useEffect(() => Keyboard.dismiss(), []);
+  // A notification tap can open another screen while the sheet is open.
+  useEffect(
+    () => navigation.addListener('blur', onClose),
+    [navigation, onClose]
+  );
 
   return (
-    <BottomSheetModal
-      {...SHEET_APPEARANCE_PROPS}
-      ref={modalRef}
-      backdropComponent={SheetBackdrop}
-      stackBehavior="push"
-      topInset={insets.top + spacing.md}
-      onDismiss={handleDismiss}
-    >
-      <BottomSheetScrollView>
-        <View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.content,
-            { paddingBottom: insets.bottom + spacing.lg },
-          ]}
+    <Portal>
+      <Animated.View
+        exiting={FadeOut.duration(150)}
+        style={StyleSheet.absoluteFill}
+      >
+        <BottomSheet
+          {...SHEET_APPEARANCE_PROPS}
+          backdropComponent={SheetBackdrop}
+          enablePanDownToClose
+          maxDynamicContentSize={height - insets.top - spacing.xl}
+          onClose={onClose}
         >
-          {title ? (
-            <View style={styles.header}>
-              <AppText role="heading" variant="heading" style={styles.title}>
-                {title}
-              </AppText>
-              {headerAction}
+          <BottomSheetScrollView>
+            <View
+              onAccessibilityEscape={onClose}
+              style={[
+                styles.content,
+                { paddingBottom: insets.bottom + spacing.lg },
+              ]}
+            >
+              {title ? (
+                <View style={styles.header}>
+                  <AppText
+                    role="heading"
+                    variant="heading"
+                    style={styles.title}
+                  >
+                    {title}
+                  </AppText>
+                  {headerAction}
+                </View>
+              ) : null}
+              {children}
             </View>
-          ) : null}
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
   );
 }
 

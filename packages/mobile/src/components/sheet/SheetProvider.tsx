@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import {
   createContext,
   type Dispatch,
@@ -20,7 +20,7 @@ export function SheetProvider({ children }: PropsWithChildren): ReactNode {
   const [openSheetCount, setOpenSheetCount] = useState(0);
   return (
     <SheetCountContext value={setOpenSheetCount}>
-      <BottomSheetModalProvider>
+      <PortalProvider>
         <View
           aria-hidden={openSheetCount > 0}
           collapsable={false}
@@ -28,7 +28,7 @@ export function SheetProvider({ children }: PropsWithChildren): ReactNode {
         >
           {children}
         </View>
-      </BottomSheetModalProvider>
+      </PortalProvider>
     </SheetCountContext>
   );
 }

@@ -22,7 +22,7 @@ export function SavedScreen({
   const statuses = sortByNextSweep(useLocationStatuses(locations));
 
   function openScan(): void {
-    navigation.navigate('Scan', { previousLocationId: undefined });
+    navigation.navigate('Scan');
   }
 
   if (statuses.length > 0) {

@@ -15,12 +15,15 @@ export function ScanScreen({
   const [isCameraUnavailable, setIsCameraUnavailable] = useState(false);
   const previousLocationId = route.params?.previousLocationId;
 
-  // Opening the tab directly starts an ordinary scan, not a re-parking one.
+  // Re-parking continues through Review and Retake, but ends on another tab.
   useEffect(
     () =>
-      navigation.addListener('tabPress', () =>
-        navigation.setParams({ previousLocationId: undefined })
-      ),
+      navigation.addListener('blur', () => {
+        const { index, routes } = navigation.getState();
+        if (routes[index]?.name !== 'Scan') {
+          navigation.setParams({ previousLocationId: undefined });
+        }
+      }),
     [navigation]
   );
 

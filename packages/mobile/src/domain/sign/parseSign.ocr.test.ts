@@ -32,6 +32,7 @@ test.each([
   ['MON 10 WED', { weekdays: [1, 2, 3] }],
   ['TUESDAVFRIDAY', { weekdays: [2, 5] }],
   ['EXCFPT SUNDAY', { weekdays: [1, 2, 3, 4, 5, 6] }],
+  ['|ST MON', { weeksOfMonth: [1] }],
   ['IST MON', { weeksOfMonth: [1] }],
   ['MON 0CT-DEC', { months: [10, 11, 12] }],
   ['MON MAYI-JUNE 30', { months: [5, 6] }],
@@ -89,6 +90,8 @@ test.each([
   'ON WED FRI',
   'TUE THU ST',
   'ND MONDAY',
+  'ST MONDAY',
+  'MON TOW ZONE MAK 12',
   '星期二 & FRI',
 ])('warns about what is missing from %s', text => {
   expect(

@@ -15,12 +15,10 @@ const OTHER_SIGNS = [
 
 /** Lays out the lines of `text` as a column with a pitch of 50 pixels. */
 function buildColumn(text: string, left: number, top: number, width = 300) {
-  return text
-    .split(' | ')
-    .map((line, index) => ({
-      text: line,
-      frame: { left, top: top + index * 50, width, height: 40 },
-    }));
+  return text.split(' | ').map((line, index) => ({
+    text: line,
+    frame: { left, top: top + index * 50, width, height: 40 },
+  }));
 }
 
 describe.each(OTHER_SIGNS)('%s', otherSign => {

@@ -107,7 +107,7 @@ export const LABEL_WORDS = {
   /** Parts of a schedule that mean nothing alone. */
   fragment: 'AM, PM, DAY, DAYS, NIGHT, NIGHTS',
   /** Ordinary words that resemble an entry and must not be repaired into it. */
-  unknown: `THE, SEE, SET, RED, BUT, NOT, NOW, OUT, WAY, MAX, EAST, WEST, LEFT,
+  unknown: `THE, SEE, SET, RED, BUT, NOT, NOW, OUT, WAY, EAST, WEST, LEFT,
     RIGHT, LIGHT, FAST, YOUR, FOUR, SLOW, SHOW, STOP, MARKET, CLEAN, CLEANERS,
     SHOPPING, SLEEPING, KEEPING, SPEEDING, CLEARING, SWEET, LEASING,
     CALL, CODE, ORD, SEC, TOWED`,

@@ -31,21 +31,21 @@ const resolveMisreadTo: ContextRule = (token, getToken) => {
     : null;
 };
 
-/** "ON WED FRI" and "TUE THU ST" may be lists in which MON or SAT lost a letter. */
-const resolveTruncatedWeekday: ContextRule = (token, getToken) => {
-  if (token.text !== 'ON' && token.text !== 'ST') {
-    return null;
-  }
-  const step = token.text === 'ON' ? 1 : -1;
-  const hasConnector = hasKind(
-    getToken(step),
-    'and',
-    'separator',
-    'dash',
-    'through'
-  );
-  const neighbor = getToken(hasConnector ? 2 * step : step);
-  return neighbor?.kind === 'weekday' && !neighbor.text.includes('DAY')
+/** Beside a weekday, ON may be what is left of MON, and ST of SAT or 1ST. */
+const resolveTruncatedWord: ContextRule = (token, getToken) => {
+  const getNeighbor = (step: number): Token | undefined =>
+    getToken(
+      hasKind(getToken(step), 'and', 'separator', 'dash', 'through')
+        ? 2 * step
+        : step
+    );
+  const isShortWeekday = (other: Token | undefined): boolean =>
+    other?.kind === 'weekday' && !other.text.includes('DAY');
+  const mayBeMon = token.text === 'ON' && isShortWeekday(getNeighbor(1));
+  const mayBeSat = token.text === 'ST' && isShortWeekday(getNeighbor(-1));
+  const mayBeFirst =
+    token.text === 'ST' && hasKind(getNeighbor(1), 'weekday', 'ordinal');
+  return mayBeMon || mayBeSat || mayBeFirst
     ? { ...token, kind: 'fragment' }
     : null;
 };
@@ -146,7 +146,7 @@ const CONTEXT_RULES = [
   resolveMisreadAmpersand,
   resolveMisreadTo,
   resolveMisreadThe,
-  resolveTruncatedWeekday,
+  resolveTruncatedWord,
   resolveMisreadDayOfMonth,
   resolveWeekNumber,
   resolveStreetName,

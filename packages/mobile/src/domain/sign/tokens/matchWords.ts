@@ -110,7 +110,10 @@ function repairWord(token: Token): Token {
   if (entry && equallyNearEntries.length === 0) {
     return replaceWord(token, entry);
   }
-  return SCHEDULE_LIKE_WORD.test(token.text)
-    ? { ...token, kind: 'fragment' }
-    : token;
+  const isScheduleLike =
+    SCHEDULE_LIKE_WORD.test(token.text) ||
+    candidates.some(({ value }) =>
+      hasKind(value, 'weekday', 'month', 'ordinal')
+    );
+  return isScheduleLike ? { ...token, kind: 'fragment' } : token;
 }

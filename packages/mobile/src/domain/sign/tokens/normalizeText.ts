@@ -2,7 +2,7 @@ const ACCENT_OR_INVISIBLE =
   /[\u0300-\u036f]|[\u00ad\u200b-\u200f\u2060\ufeff]/g;
 const APOSTROPHE = /['`‘’]/g;
 const DASHES = /[-\u2010-\u2015\u2043\u2212\u2500\u30fc\u4e00~=_]+/g;
-const STROKE_IN_NUMBER = /[|!](?=\d|[AP]M|\/\d)|(?<=\b\d)[|!]/g;
+const STROKE_IN_NUMBER = /[|!](?=\d|[AP]M|ST\b|\/\d)|(?<=\b\d)[|!]/g;
 const COLON_VARIANT = /(\d)[.;](?=[0-5]\d)/g;
 const LIST_PUNCTUATION = /[,;•·]/g;
 /** Other scripts are kept, so that their words are reported as not understood. */

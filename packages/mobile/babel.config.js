@@ -1,9 +1,13 @@
+const { dependencies } = require('./package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    // zod ships `export * as`, which the preset does not transform.
-    '@babel/plugin-transform-export-namespace-from',
-    // The worklets plugin must run last.
-    'react-native-worklets/plugin',
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      // Without the version, Babel copies its newer helpers into every module.
+      { enableBabelRuntime: dependencies['@babel/runtime'] },
+    ],
   ],
+  // The worklets plugin must run last.
+  plugins: ['react-native-worklets/plugin'],
 };

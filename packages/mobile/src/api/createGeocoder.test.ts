@@ -2,6 +2,7 @@
 
 import { DEFAULT_ADDRESS } from '../../test/fakes/FakeGeocoder';
 import { setUpLoopbackServer } from '../../test/sync/LoopbackServer';
+import { ZodError } from 'zod';
 import { createGeocoder } from './createGeocoder';
 
 const server = setUpLoopbackServer();
@@ -42,5 +43,5 @@ test('rejects when it is rate limited', async () => {
 test('rejects a body that is not an address', async () => {
   await expect(
     lookUpAddress({ status: 200, body: '<html></html>' })
-  ).rejects.toThrow('expected object');
+  ).rejects.toThrow(ZodError);
 });

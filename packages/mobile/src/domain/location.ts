@@ -26,7 +26,7 @@ export const addressSchema = z.object({
 });
 
 export const locationSchema = addressSchema.extend({
-  id: z.uuid(),
+  id: z.string().uuid(),
   nickname: z.string().min(1).max(MAX_NICKNAME_LENGTH),
   /** `unavailable`: outside the geocoder's coverage, or lookups are off. */
   addressStatus: z.enum(['pending', 'resolved', 'manual', 'unavailable']),
@@ -35,7 +35,7 @@ export const locationSchema = addressSchema.extend({
   timezone: timezoneSchema,
   /** Relative to the documents directory, whose path changes on iOS updates. */
   photoLocalUri: z.string().nullable(),
-  photoRemoteKey: z.uuid().nullable(),
+  photoRemoteKey: z.string().uuid().nullable(),
   rawText: z.string().max(MAX_RECOGNIZED_TEXT_LENGTH),
   rules: z.array(sweepRuleSchema).min(1).max(MAX_RULE_COUNT),
   parkedHere: z.boolean(),

@@ -6,10 +6,10 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 /** A wall-clock time, "HH:mm". */
-export const timeOfDaySchema = z.iso.time({ precision: -1 });
+export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 /** An instant in the form of `Date.toISOString()`. */
-export const timestampSchema = z.iso.datetime();
+export const timestampSchema = z.string().datetime();
 
 /** Converts "HH:mm" to minutes after midnight. */
 export function parseTimeOfDay(timeOfDay: string): number {

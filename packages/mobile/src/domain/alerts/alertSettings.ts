@@ -4,7 +4,7 @@ import { timeOfDaySchema } from '../time';
 export const LEAD_MINUTES_OPTIONS = [720, 120, 60, 30];
 
 export const alertSettingsSchema = z.object({
-  leadMinutes: z.array(z.int().positive()).min(1),
+  leadMinutes: z.array(z.number().int().positive()).min(1),
   quietStart: timeOfDaySchema.nullable(),
   quietEnd: timeOfDaySchema.nullable(),
   sound: z.boolean(),

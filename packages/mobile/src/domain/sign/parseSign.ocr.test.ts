@@ -68,7 +68,7 @@ test.each([
   });
 });
 
-test.each(['MUNDAY', 'THUESDAY', 'SON'])(
+test.each(['MUNDAY', 'THUESDAY', 'SON', 'THUE'])(
   'does not repair %s, which is as close to two weekdays',
   text => {
     const reading = readSign(`${text} 5AM-7AM`);

@@ -42,6 +42,10 @@ const entriesByKey = new Map(entries.map(entry => [entry.key, entry]));
 const entriesByFoldedKey = new Map(
   entries.map(entry => [foldHomoglyphs(entry.key), entry])
 );
+const weekdayAbbreviations = entries.filter(
+  ({ key, value }) =>
+    key.length === ABBREVIATION_LENGTH && hasKind(value, 'weekday')
+);
 const keyPrefixes = new Set(
   entries.flatMap(({ key }) =>
     Array.from(key, (_, index) => key.slice(0, index + 1))
@@ -84,7 +88,23 @@ export function findNearestEntries(text: string): Entry[] {
       nearestEntries.push(entry);
     }
   }
-  return nearestEntries;
+  return [...nearestEntries, ...listTiedWeekdays(text, nearestEntries)];
+}
+
+/**
+ * An extra letter is too weak to repair a word into an abbreviation, but the
+ * abbreviation still ties with another weekday: THUE is THUR or TUE.
+ */
+function listTiedWeekdays(text: string, nearestEntries: Entry[]): Entry[] {
+  const nearest = nearestEntries.find(({ value }) => hasKind(value, 'weekday'));
+  if (!nearest) {
+    return [];
+  }
+  return weekdayAbbreviations.filter(
+    ({ key, value }) =>
+      distance(text, key) === distance(text, nearest.key) &&
+      nearestEntries.every(entry => entry.value !== value)
+  );
 }
 
 /** Lists the entries that a misread word of `length` characters may be. */

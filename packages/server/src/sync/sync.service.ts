@@ -78,9 +78,10 @@ export class SyncService {
       limit: PAGE_SIZE + 1,
     });
     const page = createPage(account, cursor, merge, changes);
-    return requestCursor && isFromLostHistory(requestCursor, account)
-      ? { ...page, shouldReupload: true }
-      : page;
+    if (requestCursor && isFromLostHistory(requestCursor, account)) {
+      page.shouldReupload = true;
+    }
+    return page;
   }
 
   /** Returns undefined, having written nothing, when `account` is outdated. */

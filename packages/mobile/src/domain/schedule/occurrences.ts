@@ -1,6 +1,6 @@
 import type { Location } from '../location';
 import type { SweepRule } from '../sweepRule';
-import { MINUTE_MS, parseTimeOfDay } from '../time';
+import { MINUTE_MS, MINUTES_PER_DAY, parseTimeOfDay } from '../time';
 import { getEpochDay, getInstantMs, getZone, type Zone } from './epochDay';
 import { findHoliday } from './holidays';
 import { findSweepDay } from './sweepDays';
@@ -23,8 +23,6 @@ interface SearchLimits {
   maxCount: number;
   dayCount: number;
 }
-
-const MINUTES_PER_DAY = 24 * 60;
 
 /** The calendar repeats every 28 years, which covers a 5th weekday in February. */
 const MAX_SEARCH_DAY_COUNT = 28 * 366;

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
+import { useStore } from 'zustand';
 import { name as appName } from '../app.json';
 import { createNativeAdapters } from './adapters/native/createNativeAdapters';
+import { useNativeAppearance } from './adapters/native/useNativeAppearance';
 import { App } from './App';
 import { createServices } from './services/createServices';
 
@@ -16,6 +18,9 @@ function hideLaunchScreen(): void {
 }
 
 function Root(): ReactElement {
+  useNativeAppearance(
+    useStore(services.store.state, state => state.preferences.appearance)
+  );
   return (
     <App adapters={adapters} services={services} onReady={hideLaunchScreen} />
   );

@@ -34,8 +34,12 @@ test('ignores touches', () => {
   expect(screen.toJSON().props.pointerEvents).toBe('none');
 });
 
-test('uses lite mode without the toolbar on Android', () => {
+test('hides the toolbar', () => {
+  expect(renderMap().toolbarEnabled).toBe(false);
+});
+
+test('omits liteMode, which disables the dark map on Android', () => {
   jest.replaceProperty(Platform, 'OS', 'android');
 
-  expect(renderMap()).toMatchObject({ liteMode: true, toolbarEnabled: false });
+  expect(renderMap()).not.toHaveProperty('liteMode');
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import MapView from 'react-native-maps';
 import type { StaticMapProps } from '../StaticMap';
 
@@ -14,7 +14,8 @@ export function NativeStaticMap({
   return (
     <View aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>
       <MapView
-        // Android reads `userInterfaceStyle` only when it creates the view.
+        // Android reads `userInterfaceStyle` only when it creates the view, and
+        // only if `liteMode` is absent.
         key={colorScheme}
         userInterfaceStyle={colorScheme}
         region={{
@@ -29,7 +30,6 @@ export function NativeStaticMap({
           left: 0,
           right: 0,
         }}
-        liteMode={Platform.OS === 'android'}
         toolbarEnabled={false}
         style={StyleSheet.absoluteFill}
       />

@@ -70,9 +70,6 @@ export function createNotifeeNotification({
       actions: hasMovedAction
         ? [{ title: MOVED_ACTION_TITLE, pressAction: { id: MOVED_ACTION_ID } }]
         : [],
-      // Android 7 has no channels and reads these two from the notification.
-      importance: AndroidImportance.HIGH,
-      ...(hasSound && { sound: 'default' }),
     },
     // Notifee throws on a key whose value is undefined.
     ios: {

@@ -11,6 +11,7 @@ export const FAULT_LABELS = {
   recognitionHangs: 'Recognition hangs',
   noPosition: 'Position times out',
   schedulingFails: 'Scheduling fails',
+  requestsHang: 'Server requests hang',
   writesFail: 'Storage writes fail',
   readsFail: 'Storage reads fail (reload)',
   readsHang: 'Storage reads hang (reload)',
@@ -26,6 +27,8 @@ export interface PreviewSettings {
   hasGalleryGps: boolean;
   /** Added to the real time. */
   clockOffsetMs: number;
+  /** Replaces the running clock while it is paused. */
+  pausedTimeMs: number | null;
   cameraPermission: PermissionStatus;
   locationPermission: PermissionStatus;
   notificationPermission: PermissionStatus;
@@ -44,6 +47,7 @@ export const usePreviewSettings = create<PreviewSettings>()(
       signText: SAMPLE_SIGNS['2nd and 4th Thursday'],
       hasGalleryGps: true,
       clockOffsetMs: 0,
+      pausedTimeMs: null,
       cameraPermission: 'undetermined',
       locationPermission: 'undetermined',
       notificationPermission: 'undetermined',
@@ -57,6 +61,11 @@ export const usePreviewSettings = create<PreviewSettings>()(
     { name: 'previewSettings' }
   )
 );
+
+export function getPreviewTime(): Date {
+  const { clockOffsetMs, pausedTimeMs } = usePreviewSettings.getState();
+  return new Date(pausedTimeMs ?? Date.now() + clockOffsetMs);
+}
 
 export function hasFault(fault: Fault): boolean {
   return usePreviewSettings.getState().fault === fault;

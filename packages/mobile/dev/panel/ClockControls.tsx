@@ -1,25 +1,35 @@
 import type { ReactNode } from 'react';
-import type { Clock } from '../../src/adapters/Clock';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
 import { formatLocalTime, parseLocalTime } from '../../test/builders';
-import { usePreviewSettings } from '../previewSettings';
+import { getPreviewTime, usePreviewSettings } from '../previewSettings';
 import { usePolling } from './usePolling';
 
-function setPreviewTime(timeMs: number): void {
-  usePreviewSettings.setState({ clockOffsetMs: timeMs - Date.now() });
+function setPreviewTime(
+  timeMs: number,
+  isPaused = usePreviewSettings.getState().pausedTimeMs !== null
+): void {
+  usePreviewSettings.setState({
+    clockOffsetMs: timeMs - Date.now(),
+    pausedTimeMs: isPaused ? timeMs : null,
+  });
+}
+
+function advanceClock(durationMs: number): void {
+  setPreviewTime(getPreviewTime().getTime() + durationMs);
 }
 
 function submitTime(form: FormData): void {
   setPreviewTime(parseLocalTime(form.get('time') as string).getTime());
 }
 
-export function ClockControls({ clock }: { clock: Clock }): ReactNode {
+export function ClockControls(): ReactNode {
   usePolling();
-  const advanceClock = (durationMs: number): void =>
-    setPreviewTime(clock.getNow().getTime() + durationMs);
+  const isPaused = usePreviewSettings(state => state.pausedTimeMs !== null);
   return (
     <fieldset>
-      <legend>Clock: {formatLocalTime(clock.getNow())} in San Francisco</legend>
+      <legend>
+        Clock: {formatLocalTime(getPreviewTime())} in San Francisco
+      </legend>
       <form action={submitTime}>
         <input
           type="datetime-local"
@@ -35,6 +45,16 @@ export function ClockControls({ clock }: { clock: Clock }): ReactNode {
         <button onClick={() => advanceClock(DAY_MS)}>+1 day</button>{' '}
         <button onClick={() => setPreviewTime(Date.now())}>Real time</button>
       </div>
+      <label>
+        Paused
+        <input
+          type="checkbox"
+          checked={isPaused}
+          onChange={({ target }) =>
+            setPreviewTime(getPreviewTime().getTime(), target.checked)
+          }
+        />
+      </label>
     </fieldset>
   );
 }

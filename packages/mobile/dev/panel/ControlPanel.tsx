@@ -38,7 +38,7 @@ export function ControlPanel({
         <SettingText label="Sign text" name="signText" rowCount={6} />
         <SettingCheckbox label="Gallery photo has GPS" name="hasGalleryGps" />
       </fieldset>
-      <ClockControls clock={fakes.clock} />
+      <ClockControls />
       <fieldset>
         <legend>Device</legend>
         <SettingSelect

@@ -10,7 +10,11 @@ import {
 } from '../../test/fakes/createFakeAdapters';
 import { FakeClock } from '../../test/fakes/FakeClock';
 import { FakeStaticMap } from '../../test/fakes/FakeStaticMap';
-import { hasFault, usePreviewSettings } from '../previewSettings';
+import {
+  getPreviewTime,
+  hasFault,
+  usePreviewSettings,
+} from '../previewSettings';
 import { createTestPasskeyProvider } from '../testPasskey/testPasskeyProvider';
 import { applyPreviewSettings } from './applyPreviewSettings';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -32,7 +36,7 @@ export function createPreviewDevice(): {
 } {
   const fakes = createFakeAdapters(new FakeClock(getPreviewTime()));
   connectToSettings(fakes);
-  failRequestsWhileOffline();
+  injectNetworkFaults();
   const serverGeocoder = createGeocoder(getSettings().serverUrl);
 
   const adapters: Adapters = {
@@ -59,10 +63,6 @@ export function createPreviewDevice(): {
   return { adapters, fakes };
 }
 
-function getPreviewTime(): Date {
-  return new Date(Date.now() + getSettings().clockOffsetMs);
-}
-
 function connectToSettings(fakes: FakeAdapters): void {
   applyPreviewSettings(fakes, getSettings());
   setInterval(() => fakes.clock.setNow(getPreviewTime()), CLOCK_INTERVAL_MS);
@@ -82,14 +82,15 @@ function connectToSettings(fakes: FakeAdapters): void {
     usePreviewSettings.setState({ notificationPermission });
 }
 
-function failRequestsWhileOffline(): void {
+function injectNetworkFaults(): void {
   const sendRequest = axios.getAdapter('xhr');
-  axios.defaults.adapter = config =>
-    getSettings().isOffline
-      ? Promise.reject(
-          new AxiosError('isOffline is true', AxiosError.ERR_NETWORK)
-        )
-      : sendRequest(config);
+  axios.defaults.adapter = async config => {
+    await waitWhileFault('requestsHang');
+    if (getSettings().isOffline) {
+      throw new AxiosError('isOffline is true', AxiosError.ERR_NETWORK);
+    }
+    return sendRequest(config);
+  };
 }
 
 function PreviewMap(props: StaticMapProps): ReactNode {

@@ -1,6 +1,6 @@
 const WIDTH = 600;
 const HEIGHT = 1000;
-const SIGN = { x: 150, y: 245, width: 300, height: 400 };
+const SIGN = { x: 160, y: 215, width: 280, height: 360 };
 
 /** Returns a JPEG data URI of a sign with `signText`, or of a wall if it is blank. */
 export function drawSignPhoto(signText: string): string {

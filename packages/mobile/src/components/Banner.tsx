@@ -73,6 +73,10 @@ const styles = StyleSheet.create({
   bannerWithActions: { paddingBottom: 0 },
   content: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
-  action: { justifyContent: 'center' },
+  action: {
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+  },
   link: { textDecorationLine: 'underline' },
 });

@@ -6,7 +6,10 @@ import { radii, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconSource } from './Icon';
 
+const MIN_ILLUSTRATION_SIZE = 72;
 const MAX_ILLUSTRATION_SIZE = 176;
+/** The height that a tab's bars, the text and three buttons need. */
+const RESERVED_HEIGHT = 520;
 
 interface EmptyStateProps {
   icon?: IconSource;
@@ -28,7 +31,7 @@ export function EmptyState({
   const { colors } = useTheme();
   const size = Math.min(
     MAX_ILLUSTRATION_SIZE,
-    useSafeAreaFrame().height * 0.21
+    Math.max(MIN_ILLUSTRATION_SIZE, useSafeAreaFrame().height - RESERVED_HEIGHT)
   );
   return (
     <View style={styles.container}>
@@ -58,14 +61,15 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.lg,
   },
   circle: {
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: spacing.lg,
+    marginBottom: spacing.sm,
     borderRadius: radii.pill,
   },
-  actions: { gap: spacing.sm, marginTop: spacing.lg },
+  actions: { gap: spacing.sm, marginTop: spacing.md },
 });

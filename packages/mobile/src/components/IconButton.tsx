@@ -20,7 +20,7 @@ export function IconButton({
   label,
   onPress,
   color = 'text',
-  backgroundColor = 'card',
+  backgroundColor = 'elevated',
   size = MIN_TOUCH_SIZE,
 }: IconButtonProps): ReactNode {
   const { colors } = useTheme();

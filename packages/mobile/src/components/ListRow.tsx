@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { spacing } from '../theme/tokens';
+import { spacing, type TextVariant } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 interface ListRowProps extends AccessibilityProps {
   title: string;
   titleColor?: ColorName;
+  titleVariant?: TextVariant;
   subtitle?: string | null;
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`. */
@@ -23,6 +24,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  titleVariant = subtitle ? 'bodyStrong' : 'body',
   leading,
   onPress,
   trailing = onPress && <Icon source={ChevronRight} />,
@@ -33,7 +35,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant={subtitle ? 'bodyStrong' : 'body'} color={titleColor}>
+        <AppText variant={titleVariant} color={titleColor}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}

@@ -6,6 +6,8 @@ import { AppText } from './AppText';
 import { Icon, type IconSource } from './Icon';
 import { Touchable } from './Touchable';
 
+export const OPTION_GAP = 6;
+
 interface OptionProps {
   label: string;
   /** Replaces an abbreviated `label` for screen readers. */
@@ -57,7 +59,7 @@ export function OptionGroup({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: OPTION_GAP },
   option: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -38,6 +38,7 @@ export function SwitchRow({
       aria-label={accessibilityLabel}
       aria-checked={isOn}
       title={title}
+      titleVariant="body"
       subtitle={subtitle}
       onPress={() => onChange(!isOn)}
       trailing={

@@ -14,7 +14,7 @@ export const radii = { option: 12, card: 16, sheet: 22, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
 
-/** The text scale limit inside shapes of fixed size, such as the ring. */
+/** The text scale limit where space is fixed, as in a header or beside the ring. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 export const shadows = {

@@ -47,7 +47,7 @@ export function CountdownRing({
           trackColor={isOnFill ? 'onFillTrack' : 'border'}
         >
           <AppText
-            variant="subheading"
+            variant={majorPart?.includes(':') ? 'rowTitle' : 'subheading'}
             color={isOnFill ? 'onFill' : 'text'}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.digits}

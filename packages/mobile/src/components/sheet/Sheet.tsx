@@ -58,7 +58,7 @@ export function Sheet({
           {...SHEET_APPEARANCE_PROPS}
           backdropComponent={SheetBackdrop}
           enablePanDownToClose
-          maxDynamicContentSize={height - insets.top - spacing.xl}
+          maxDynamicContentSize={height - insets.top - spacing.md}
           onClose={onClose}
         >
           <BottomSheetScrollView>

@@ -16,7 +16,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   );
 }
 
-function SheetHandle(): ReactNode {
+export function SheetHandle(): ReactNode {
   const { colors } = useTheme();
   return <View style={[styles.handle, { backgroundColor: colors.track }]} />;
 }

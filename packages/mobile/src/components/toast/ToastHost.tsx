@@ -27,6 +27,7 @@ export function ToastHost(): ReactNode {
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
+      topOffset={insets.top + spacing.sm}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
       animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : 200 }}
     />

@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastPosition } from 'react-native-toast-message';
 
 export interface ToastProps {
   onUndo?: () => void;
@@ -17,9 +17,13 @@ export function showSuccessToast(
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function showErrorToast(message: string): void {
+export function showErrorToast(
+  message: string,
+  position: ToastPosition = 'bottom'
+): void {
   Toast.show({
     type: 'error',
+    position,
     text1: message,
     visibilityTime: LONG_DURATION_MS,
   });

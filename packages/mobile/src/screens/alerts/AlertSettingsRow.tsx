@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import type { AlertSettings } from '../../domain/alerts/alertSettings';
 import { formatList } from '../../domain/format/formatList';
 import { formatTimeRange } from '../../domain/format/formatRule';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useStoreState } from '../../hooks/useStoreState';
 import { formatLeadTime } from './formatLeadTime';
 
@@ -15,11 +16,12 @@ export function AlertSettingsRow({
   onPress: () => void;
 }): ReactNode {
   const settings = useStoreState(state => state.alertSettings);
+  const separator = useIsCompactLayout() ? '\n' : ' · ';
   return (
     <ListCard>
       <ListRow
         title="Alert settings"
-        subtitle={describeSettings(settings)}
+        subtitle={describeSettings(settings).join(separator)}
         leading={<IconBadge icon={SlidersHorizontal} />}
         onPress={onPress}
       />
@@ -32,7 +34,7 @@ function describeSettings({
   quietStart,
   quietEnd,
   sound,
-}: AlertSettings): string {
+}: AlertSettings): string[] {
   const leadTimes = [...leadMinutes].sort((a, b) => b - a).map(formatLeadTime);
   const parts = [`${formatList(leadTimes, 'and')} before`];
   if (quietStart && quietEnd) {
@@ -43,5 +45,5 @@ function describeSettings({
   if (!sound) {
     parts.push('Silent');
   }
-  return parts.join(' · ');
+  return parts;
 }

@@ -1,6 +1,8 @@
 import Bell from 'lucide-react-native/icons/bell';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Section } from '../../components/Section';
 import { tabContentStyle, TabScreen } from '../../components/TabScreen';
@@ -47,7 +49,17 @@ export function AlertsScreen({
                 ? 'They appear here as soon as you allow notifications.'
                 : 'Scan a sign, or tap “Parked here” on a saved spot, and its alerts appear here.'
             }
-          />
+          >
+            {!isDenied && (
+              <Button
+                label="Scan a sign"
+                icon={ScanLine}
+                onPress={() =>
+                  navigation.navigate('Scan', { previousLocationId: undefined })
+                }
+              />
+            )}
+          </EmptyState>
         }
         contentContainerStyle={tabContentStyle}
       />

@@ -38,7 +38,7 @@ export function LeadTimeOptions({
             accessibilityLabel={`${formatDuration(minutes * MINUTE_MS)} before`}
             icon={isSelected ? Check : undefined}
             isSelected={isSelected}
-            minWidth="22%"
+            minWidth="23%"
             onPress={() => toggleLeadTime(minutes)}
           />
         );

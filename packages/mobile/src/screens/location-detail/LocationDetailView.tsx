@@ -17,6 +17,7 @@ import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { MoveCarButton } from '../move-car/MoveCarButton';
 import { ExactAlarmBanner } from '../shared/ExactAlarmBanner';
 import { MissingAlertBanner } from '../shared/MissingAlertBanner';
+import { DetailSheetHandle } from './DetailSheetHandle';
 import { LocationHeading } from './LocationHeading';
 import { LocationMap } from './LocationMap';
 import { ParkingOptions } from './ParkingOptions';
@@ -42,6 +43,8 @@ export function LocationDetailView({
   const isCarHere = location.parkedHere && locationStatus.status !== 'moved';
   const toolbarHeight = insets.top + MIN_TOUCH_SIZE + 2 * spacing.md;
   const mapHeight = insets.top + Math.round(height * MAP_HEIGHT_FRACTION);
+  // This much of the collapsed sheet is below the screen.
+  const offscreenHeight = mapHeight - toolbarHeight;
 
   return (
     <View style={styles.screen}>
@@ -67,13 +70,14 @@ export function LocationDetailView({
         animateOnMount={false}
         enableDynamicSizing={false}
         enableOverDrag={false}
+        handleComponent={DetailSheetHandle}
         snapPoints={[height - mapHeight, height - toolbarHeight]}
       >
         <BottomSheetScrollView>
           <View
             style={[
               styles.content,
-              { paddingBottom: insets.bottom + spacing.xl },
+              { paddingBottom: offscreenHeight + spacing.lg },
             ]}
           >
             <View style={styles.summary}>
@@ -105,7 +109,7 @@ const styles = StyleSheet.create({
     left: spacing.gutter,
     right: spacing.gutter,
     flexDirection: 'row',
-    gap: spacing.md,
+    gap: spacing.sm,
   },
   spacer: { flex: 1 },
   content: { paddingHorizontal: spacing.gutter },

@@ -11,7 +11,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { getPosition } from '../../domain/position';
 import type { LocationStatus, SweepStatus } from '../../domain/schedule/status';
 import type { ColorName } from '../../theme/colors';
-import { radii, spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../theme/tokens';
 
 const PIN_COLORS: Record<SweepStatus, ColorName> = {
   clear: 'successFill',
@@ -33,7 +33,7 @@ export function LocationMap({
   const { StaticMap } = useAdapters();
   const { colors, colorScheme } = useTheme();
   const position = getPosition(location);
-  const pinColor = position ? colors[PIN_COLORS[status]] : colors.textSecondary;
+  const pinColor = colors[position ? PIN_COLORS[status] : 'neutralFill'];
   // The map extends under the sheet as far as under the status bar and toolbar,
   // which centers the pin in the area between them.
   const verticalInset = useSafeAreaInsets().top + radii.sheet;
@@ -80,7 +80,10 @@ export function LocationMap({
         </View>
       </View>
       {!hasMap && (
-        <AppText variant="secondary">
+        <AppText
+          variant="secondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {position
             ? `${position.lat.toFixed(4)}, ${position.lon.toFixed(4)}`
             : 'No map pin for this spot'}

@@ -5,6 +5,7 @@ import { Option, OptionGroup } from '../../components/Option';
 import { showWriteErrorToast } from '../../components/toast/showToast';
 import { useServices } from '../../context/DependencyContext';
 import type { LocationStatus } from '../../domain/schedule/status';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 const OPTIONS = [
   { label: 'Parked here', icon: Bell, isParked: true },
@@ -18,6 +19,7 @@ export function ParkingOptions({
   locationStatus: LocationStatus;
 }): ReactNode {
   const { alerts, locations } = useServices();
+  const isCompact = useIsCompactLayout();
 
   async function setParkedHere(isParked: boolean): Promise<void> {
     await locations.setParkedHere(location.id, isParked);
@@ -35,7 +37,7 @@ export function ParkingOptions({
           label={label}
           icon={icon}
           isSelected={status !== 'moved' && location.parkedHere === isParked}
-          minWidth="45%"
+          minWidth={isCompact ? '40%' : '49%'}
           onPress={() =>
             void setParkedHere(isParked).catch(showWriteErrorToast)
           }

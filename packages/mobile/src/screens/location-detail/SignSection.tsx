@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
-import { formatRule, formatRuleDetails } from '../../domain/format/formatRule';
+import { formatRuleDetails } from '../../domain/format/formatRule';
 import type { Location } from '../../domain/location';
 import { spacing } from '../../theme/tokens';
 import { SignPhotoButton } from '../shared/SignPhotoButton';
+import { useRuleFormatter } from '../shared/useRuleFormatter';
 
 export function SignSection({ location }: { location: Location }): ReactNode {
+  const formatRule = useRuleFormatter();
   return (
     <Section title="The sign">
       <Card style={styles.card}>

@@ -9,7 +9,7 @@ import type { LocationStatus, SweepStatus } from '../../domain/schedule/status';
 import { useAlertCoverage } from '../../hooks/useAlertCoverage';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import type { ColorName } from '../../theme/colors';
-import { spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { describeStatus } from './describeStatus';
 
 const RING_COLORS: Record<SweepStatus, ColorName> = {
@@ -42,7 +42,12 @@ export function StatusCard({
       )}
       <View accessible style={styles.text}>
         <StatusChip status={status} />
-        <AppText variant="subheading">{headline}</AppText>
+        <AppText
+          variant="subheading"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          {headline}
+        </AppText>
         <AppText variant="secondary">{detail}</AppText>
       </View>
     </Card>

@@ -76,5 +76,5 @@ function describeFreeDuration(durationMs: number): string {
   }
   return durationMs === 0
     ? 'Sweeping now'
-    : `No sweeping for ${formatDuration(durationMs)}`;
+    : `No sweeping for ${formatDuration(durationMs).replace(' ', '\u00a0')}`;
 }

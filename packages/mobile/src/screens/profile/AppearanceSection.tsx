@@ -25,7 +25,7 @@ export function AppearanceSection(): ReactNode {
             role="radio"
             label={label}
             isSelected={appearance === selectedAppearance}
-            minWidth="30%"
+            minWidth="31.5%"
             onPress={() =>
               void settings.setAppearance(appearance).catch(showWriteErrorToast)
             }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -10,7 +10,7 @@ import { AppText } from '../../components/AppText';
 import { TextButton } from '../../components/TextButton';
 import { useTheme } from '../../context/ThemeContext';
 import { useStackNavigation } from '../../navigation/routes';
-import { spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 
 export interface ReviewHeader {
   title: string;
@@ -32,6 +32,7 @@ export function ReviewLayout({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useStackNavigation();
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -39,7 +40,12 @@ export function ReviewLayout({
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.screen, { paddingTop: insets.top }]}
     >
-      <View style={styles.header}>
+      <View
+        style={[
+          styles.header,
+          { borderColor: isScrolled ? colors.border : colors.background },
+        ]}
+      >
         <View style={styles.headerSide}>
           <TextButton
             label={header.backLabel}
@@ -47,13 +53,19 @@ export function ReviewLayout({
             onPress={() => navigation.goBack()}
           />
         </View>
-        <AppText role="heading" variant="rowTitle">
+        <AppText
+          role="heading"
+          variant="rowTitle"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {header.title}
         </AppText>
         <View style={styles.headerSide} />
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        scrollEventThrottle={16}
         contentContainerStyle={styles.content}
       >
         {children}
@@ -82,6 +94,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xs,
+    borderBottomWidth: 1,
   },
   headerSide: { flex: 1, alignItems: 'flex-start' },
   content: {

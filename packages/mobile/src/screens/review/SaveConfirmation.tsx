@@ -50,6 +50,7 @@ export function SaveConfirmation({
   return (
     <Pressable
       accessible={false}
+      tabIndex={-1}
       onPress={openLocationDetail}
       style={[
         StyleSheet.absoluteFill,

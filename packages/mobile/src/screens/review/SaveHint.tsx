@@ -25,7 +25,11 @@ interface SaveHintProps {
 export function SaveHint({ draft, saveError }: SaveHintProps): ReactNode {
   function renderHint(): ReactNode {
     if (draft.validationMessage) {
-      return <AppText variant="secondary">{draft.validationMessage}</AppText>;
+      return (
+        <AppText variant="secondary" align="center">
+          {draft.validationMessage}
+        </AppText>
+      );
     }
     if (saveError) {
       return <FieldError message={describeSaveError(saveError)} />;

@@ -11,6 +11,8 @@ import { spacing } from '../../theme/tokens';
 import { SignPhotoButton } from '../shared/SignPhotoButton';
 
 const COLLAPSED_LINE_COUNT = 6;
+/** The expand button is as tall as two lines, so hiding fewer than three saves no space. */
+const MIN_COLLAPSIBLE_LINE_COUNT = COLLAPSED_LINE_COUNT + 3;
 
 interface SignCardProps {
   photoPath: string | null;
@@ -21,7 +23,9 @@ interface SignCardProps {
 /** The photo beside its recognized text, with the lines that gave the rules highlighted. */
 export function SignCard({ photoPath, lines, chip }: SignCardProps): ReactNode {
   const { width } = useSafeAreaFrame();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(
+    lines.length < MIN_COLLAPSIBLE_LINE_COUNT
+  );
   const visibleLines = isExpanded ? lines : selectCollapsedLines(lines);
 
   return (

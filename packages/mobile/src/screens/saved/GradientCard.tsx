@@ -1,6 +1,7 @@
 import { type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useTheme } from '../../context/ThemeContext';
 import { gradients } from '../../theme/colors';
 import { radii, spacing } from '../../theme/tokens';
 
@@ -13,10 +14,19 @@ export function GradientCard({
   gradientName,
   children,
 }: GradientCardProps): ReactNode {
+  const { colors, colorScheme } = useTheme();
   const gradientId = useId();
   const [startColor, endColor] = gradients[gradientName];
+  // The neutral gradient passes through the dark scheme's background color.
+  const hasBorder = gradientName === 'neutral' && colorScheme === 'dark';
   return (
-    <View style={[styles.card, { backgroundColor: endColor }]}>
+    <View
+      style={[
+        styles.card,
+        { backgroundColor: endColor },
+        hasBorder && { borderWidth: 1, borderColor: colors.border },
+      ]}
+    >
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg
           width="100%"

@@ -16,8 +16,9 @@ import {
 import { findMostUrgentStatus } from '../../domain/parking/sortStatuses';
 import type { LocationStatus } from '../../domain/schedule/status';
 import { useAlertCoverage } from '../../hooks/useAlertCoverage';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useTimeContext } from '../../hooks/useTimeContext';
-import { spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { MoveCarButton } from '../move-car/MoveCarButton';
 import { GradientCard } from './GradientCard';
 
@@ -59,6 +60,14 @@ function SummaryCard({
   const [nextAlert] = coverage.kind === 'scheduled' ? coverage.alerts : [];
   const { gradientName, ringColor } = APPEARANCES[status];
   const { caption, headline } = describeDeadline(locationStatus, context);
+  const isCompact = useIsCompactLayout();
+  const alertLabel = nextAlert && (
+    <IconLabel
+      icon={Bell}
+      color="onFillSecondary"
+      text={`Alert ${formatTimePhrase(nextAlert.fireAt, context)}`}
+    />
+  );
 
   return (
     <GradientCard gradientName={gradientName}>
@@ -67,7 +76,11 @@ function SummaryCard({
           <AppText variant="secondary" color="onFillSecondary">
             {caption}
           </AppText>
-          <AppText variant="heading" color="onFill">
+          <AppText
+            variant="heading"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            color="onFill"
+          >
             {headline}
           </AppText>
           <AppText
@@ -77,13 +90,7 @@ function SummaryCard({
           >
             {[location.nickname, location.street].filter(Boolean).join(' · ')}
           </AppText>
-          {nextAlert && (
-            <IconLabel
-              icon={Bell}
-              color="onFillSecondary"
-              text={`Alert ${formatTimePhrase(nextAlert.fireAt, context)}`}
-            />
-          )}
+          {!isCompact && alertLabel}
         </View>
         {occurrence && status !== 'moved' ? (
           <CountdownRing occurrence={occurrence} color={ringColor} isOnFill />
@@ -91,6 +98,7 @@ function SummaryCard({
           <CompletedRing color={ringColor} />
         )}
       </View>
+      {isCompact && alertLabel}
       {occurrence && (
         <MoveCarButton locationStatus={locationStatus} variant="inverse" />
       )}

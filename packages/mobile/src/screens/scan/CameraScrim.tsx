@@ -12,7 +12,8 @@ export function CameraScrim(): ReactNode {
         <Defs>
           <LinearGradient id="cameraScrim" x1="0" y1="0" x2="0" y2="1">
             <Stop offset={0.1} stopColor={color} stopOpacity={0.55} />
-            <Stop offset={0.26} stopColor={color} stopOpacity={0} />
+            <Stop offset={0.24} stopColor={color} stopOpacity={0.14} />
+            <Stop offset={0.38} stopColor={color} stopOpacity={0} />
             <Stop offset={0.62} stopColor={color} stopOpacity={0} />
             <Stop offset={1} stopColor={color} stopOpacity={0.7} />
           </LinearGradient>

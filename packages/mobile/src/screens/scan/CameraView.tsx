@@ -60,7 +60,8 @@ export function CameraView({
     mutationFn: (handle: CameraHandle) =>
       handle.capturePhoto(capabilities?.hasFlash ? flashMode : 'off'),
     onSuccess: photoUri => onCapture(photoUri),
-    onError: () => showErrorToast('Couldn’t take the photo. Try again.'),
+    // At the bottom, the toast would cover the shutter.
+    onError: () => showErrorToast('Couldn’t take the photo. Try again.', 'top'),
   });
 
   return (

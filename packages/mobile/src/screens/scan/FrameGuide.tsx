@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { DetectionArea } from '../../adapters/CameraPreview';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { spacing } from '../../theme/tokens';
 
 const CORNER_STYLES: ViewStyle[] = [
@@ -22,11 +23,12 @@ export function FrameGuide({
   onLayout,
 }: FrameGuideProps): ReactNode {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   return (
     <View
       aria-hidden
       onLayout={event => onLayout(event.nativeEvent.layout)}
-      style={styles.guide}
+      style={[styles.guide, isCompact && styles.compactGuide]}
     >
       {CORNER_STYLES.map((cornerStyle, index) => (
         <View key={index} style={[styles.corner, cornerStyle]}>
@@ -51,6 +53,12 @@ const styles = StyleSheet.create({
     marginHorizontal: '13%',
     marginTop: spacing.xl,
     marginBottom: spacing.md,
+  },
+  // Keeps the guide taller than it is wide, as signs are.
+  compactGuide: {
+    marginHorizontal: '18%',
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
   },
   corner: { position: 'absolute' },
 });

@@ -1,8 +1,11 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { showErrorToast } from '../../components/toast/showToast';
 import { useAdapters } from '../../context/DependencyContext';
+import { useTheme } from '../../context/ThemeContext';
 import { usePermissionStatus } from '../../hooks/usePermissionStatus';
 import type { ReviewSource, TabScreenProps } from '../../navigation/routes';
+import { useTabBarOptions } from '../../navigation/useTabBarOptions';
+import { darkColors } from '../../theme/colors';
 import { CameraOffView } from './CameraOffView';
 import { CameraView } from './CameraView';
 
@@ -14,6 +17,14 @@ export function ScanScreen({
   const permission = usePermissionStatus('camera');
   const [isCameraUnavailable, setIsCameraUnavailable] = useState(false);
   const previousLocationId = route.params?.previousLocationId;
+  const isCameraShown = permission === 'granted' && !isCameraUnavailable;
+  const { colors } = useTheme();
+  const tabBarOptions = useTabBarOptions(isCameraShown ? darkColors : colors);
+
+  useLayoutEffect(
+    () => navigation.setOptions(tabBarOptions),
+    [navigation, tabBarOptions]
+  );
 
   // Re-parking continues through Review and Retake, but ends on another tab.
   useEffect(
@@ -42,7 +53,7 @@ export function ScanScreen({
         });
       }
     } catch {
-      showErrorToast('Couldn’t open that photo. Try another one.');
+      showErrorToast('Couldn’t open that photo. Try another one.', 'top');
     }
   }
 
@@ -53,7 +64,7 @@ export function ScanScreen({
     onPickPhoto: () => void pickPhoto(),
     onEnterManually: () => openReview({ kind: 'manual' }),
   };
-  if (permission !== 'granted' || isCameraUnavailable) {
+  if (!isCameraShown) {
     return (
       <CameraOffView
         {...sourceHandlers}

@@ -1,7 +1,8 @@
 import moment from 'moment-timezone';
 import type { ReactNode } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 import { Option, OptionGroup } from '../../../components/Option';
+import { OptionGrid } from '../../../components/OptionGrid';
 import { Section } from '../../../components/Section';
 import { formatWeekOfMonth } from '../../../domain/format/formatRule';
 import { LAST_WEEK } from '../../../domain/sweepRule';
@@ -18,8 +19,11 @@ export function RecurringDayFields({
   onChange,
 }: RuleFieldProps): ReactNode {
   const { weekdays, weeksOfMonth } = draft;
-  const { width } = useSafeAreaFrame();
-  const minWidth = width < MIN_SINGLE_LINE_WIDTH ? '22%' : undefined;
+  const { width, fontScale } = useWindowDimensions();
+  const OptionLayout =
+    width / Math.max(1, fontScale) < MIN_SINGLE_LINE_WIDTH
+      ? OptionGrid
+      : OptionGroup;
   return (
     <>
       <Section
@@ -29,7 +33,7 @@ export function RecurringDayFields({
           onPress: () => onChange({ isDated: true }),
         }}
       >
-        <OptionGroup>
+        <OptionLayout>
           {WEEKDAYS.map(weekday => (
             <Option
               key={weekday}
@@ -37,22 +41,20 @@ export function RecurringDayFields({
               label={moment.weekdaysMin(weekday % 7)}
               accessibilityLabel={moment.weekdays(weekday % 7)}
               isSelected={weekdays.includes(weekday)}
-              minWidth={minWidth}
               onPress={() =>
                 onChange({ weekdays: toggleValue(weekdays, weekday) })
               }
             />
           ))}
-        </OptionGroup>
+        </OptionLayout>
       </Section>
       <Section title="Weeks of the month">
-        <OptionGroup>
+        <OptionLayout>
           <Option
             role="checkbox"
             label="Every"
             accessibilityLabel="Every week"
             isSelected={weeksOfMonth.length === 0}
-            minWidth={minWidth}
             onPress={() => onChange({ weeksOfMonth: [] })}
           />
           {WEEKS_OF_MONTH.map(week => (
@@ -62,13 +64,12 @@ export function RecurringDayFields({
               label={formatWeekOfMonth(week)}
               accessibilityLabel={`${formatWeekOfMonth(week)} week`}
               isSelected={weeksOfMonth.includes(week)}
-              minWidth={minWidth}
               onPress={() =>
                 onChange({ weeksOfMonth: toggleValue(weeksOfMonth, week) })
               }
             />
           ))}
-        </OptionGroup>
+        </OptionLayout>
       </Section>
     </>
   );

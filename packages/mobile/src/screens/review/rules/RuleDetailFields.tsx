@@ -43,7 +43,7 @@ export function RuleDetailFields({
               label={formatMonth(month)}
               accessibilityLabel={moment.months(month - 1)}
               isSelected={draft.months.includes(month)}
-              minWidth="22%"
+              minWidth="23%"
               onPress={() =>
                 onChange({ months: toggleValue(draft.months, month) })
               }
@@ -61,7 +61,7 @@ export function RuleDetailFields({
             role="radio"
             label={SIDE_LABELS[side]}
             isSelected={draft.side === side}
-            minWidth={side === 'unknown' ? '100%' : '45%'}
+            minWidth={side === 'unknown' ? '100%' : '48.5%'}
             onPress={() => onChange({ side })}
           />
         ))}

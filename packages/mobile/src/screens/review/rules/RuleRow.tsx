@@ -5,16 +5,14 @@ import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { FieldError } from '../../../components/FieldError';
 import { ListRow } from '../../../components/ListRow';
-import {
-  formatRule,
-  formatRuleDetails,
-} from '../../../domain/format/formatRule';
+import { formatRuleDetails } from '../../../domain/format/formatRule';
 import {
   buildValidRules,
   findRuleError,
   type RuleDraft,
 } from '../../../domain/review/ruleDraft';
 import { spacing } from '../../../theme/tokens';
+import { useRuleFormatter } from '../../shared/useRuleFormatter';
 import { RULE_ERROR_MESSAGES } from './ruleErrorMessages';
 
 interface RuleRowProps {
@@ -28,6 +26,7 @@ export function RuleRow({
   warningMessages,
   onPress,
 }: RuleRowProps): ReactNode {
+  const formatRule = useRuleFormatter();
   // The overnight confirmation has its own banner under the list.
   const confirmedDraft = { ...draft, isOvernightConfirmed: true };
   const [rule] = buildValidRules([confirmedDraft]);

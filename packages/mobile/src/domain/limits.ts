@@ -10,4 +10,3 @@ export const MAX_HOUSE_RANGE_LENGTH = 40;
 export const MAX_CITY_LENGTH = 80;
 export const MAX_POSTCODE_LENGTH = 16;
 export const MAX_SYNC_RECORD_COUNT = 200;
-export const MAX_PHOTO_BYTES = 2 * 1024 * 1024;

@@ -1,5 +1,12 @@
-/** Trims `text` and replaces each run of white space or control characters with a space. */
-export function normalizeWhitespace(text: string): string {
-  // eslint-disable-next-line no-control-regex -- pasted text can contain them
-  return text.replace(/[\s\u0000-\u001f\u007f]+/g, ' ').trim();
+// Pasted text can contain both of these, and the server rejects them.
+// eslint-disable-next-line no-control-regex
+const WHITESPACE_AND_CONTROLS = /[\s\u0000-\u001f\u007f]+/g;
+const LONE_SURROGATES = /[\ud800-\udfff]/gu;
+
+/** Returns `text` as one trimmed line of well-formed Unicode. */
+export function sanitizeText(text: string): string {
+  return text
+    .replace(LONE_SURROGATES, '')
+    .replace(WHITESPACE_AND_CONTROLS, ' ')
+    .trim();
 }

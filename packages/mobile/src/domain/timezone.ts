@@ -2,11 +2,32 @@ import lookUpTimezone from '@photostructure/tz-lookup';
 import moment from 'moment-timezone';
 import type { Position } from './position';
 
-/** A photo may come from another zone, so coordinates take precedence. */
+/** The lookup's compressed borders can be about 10 km from the real ones. */
+const BORDER_OFFSETS_DEGREES = [-0.1, 0, 0.1];
+
+/**
+ * A photo may come from another zone, so coordinates take precedence, except
+ * near a border with the device's zone, where the lookup is unreliable.
+ */
 export function resolveTimezone(
-  position: Position | null,
+  { lat, lon }: Position,
   deviceTimezone: string
 ): string {
-  const timezone = position && lookUpTimezone(position.lat, position.lon);
-  return timezone && moment.tz.zone(timezone) ? timezone : deviceTimezone;
+  const isNearDeviceZone = BORDER_OFFSETS_DEGREES.some(latOffset =>
+    BORDER_OFFSETS_DEGREES.some(
+      lonOffset =>
+        findTimezone(lat + latOffset, lon + lonOffset) === deviceTimezone
+    )
+  );
+  return isNearDeviceZone
+    ? deviceTimezone
+    : (findTimezone(lat, lon) ?? deviceTimezone);
+}
+
+function findTimezone(lat: number, lon: number): string | null {
+  if (Math.abs(lat) > 90 || Math.abs(lon) > 180) {
+    return null;
+  }
+  const timezone = lookUpTimezone(lat, lon);
+  return moment.tz.zone(timezone) ? timezone : null;
 }

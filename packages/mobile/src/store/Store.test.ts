@@ -118,15 +118,16 @@ describe.each([
     storage.entries.set(key, value);
   });
 
-  test('is preserved under another key and reported', async () => {
-    const { unreadableKeys, hasUnreadableDataNotice } = (
-      await loadStore()
-    ).getState();
+  test('is preserved under another key', async () => {
+    const { unreadableKeys } = (await loadStore()).getState();
 
     expect(
       unreadableKeys.map(unreadableKey => storage.entries.get(unreadableKey))
     ).toEqual([value]);
-    expect(hasUnreadableDataNotice).toBe(true);
+  });
+
+  test('is reported', async () => {
+    expect((await loadStore()).getState().hasUnreadableDataNotice).toBe(true);
   });
 
   test('does not affect other entries', async () => {

@@ -10,7 +10,7 @@ import { scheduledAlertSchema } from '../domain/alerts/scheduledAlert';
 import { DEFAULT_PREFERENCES, preferencesSchema } from '../domain/preferences';
 import { accountSchema } from '../domain/sync/account';
 
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 export const LOCATION_KEY_PREFIX = 'location:';
 /** Entries that failed validation are moved under this prefix. */
 export const UNREADABLE_KEY_PREFIX = 'unreadable:';
@@ -22,6 +22,8 @@ export const sectionsSchema = z.object({
   scheduledAlerts: z.array(scheduledAlertSchema),
   /** True from when unreadable data is found until the driver dismisses the notice. */
   hasUnreadableDataNotice: z.boolean(),
+  /** The locations whose alerts a sync turned off, until the driver dismisses the notice. */
+  remotelyDisabledNicknames: z.array(z.string()),
 });
 
 export type Sections = z.infer<typeof sectionsSchema>;
@@ -32,6 +34,7 @@ export const DEFAULT_SECTIONS: Sections = {
   preferences: DEFAULT_PREFERENCES,
   scheduledAlerts: [],
   hasUnreadableDataNotice: false,
+  remotelyDisabledNicknames: [],
 };
 
 const envelopeSchema = z.object({

@@ -10,11 +10,7 @@ import { FakeAlertScheduler } from '../fakes/FakeAlertScheduler';
 import { FakeAppStateMonitor } from '../fakes/FakeAppStateMonitor';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeKeyValueStorage } from '../fakes/FakeKeyValueStorage';
-
-/** Waits for all work on the fakes, which use no real timers. */
-export function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
-}
+import { flushPromises } from '../flushPromises';
 
 /** Runs the alert services on fakes that outlive a process restart. */
 export class AlertHarness {

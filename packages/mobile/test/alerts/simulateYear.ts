@@ -10,11 +10,8 @@ import {
 } from '../../src/domain/schedule/occurrences';
 import { DAY_MS } from '../../src/domain/time';
 import { formatLocalTime } from '../builders';
-import {
-  type AlertHarness,
-  flushPromises,
-  launchHarness,
-} from './AlertHarness';
+import { type AlertHarness, launchHarness } from './AlertHarness';
+import { flushPromises } from '../flushPromises';
 import { generateSteps, runStep } from './simulationSteps';
 
 interface SimulationOptions {
@@ -54,7 +51,7 @@ export async function simulateYear({
     await runStep(harness, step, maxLocationCount);
     report.falseHistoryIds.push(...listFalseHistoryIds(harness));
 
-    const endMs = clock.getNow().getTime() + step.absenceMs;
+    const endMs = clock.getNow().getTime() + step.backgroundDurationMs;
     const sweeps = listCoveredSweeps(harness, endMs);
     const warnedSweeps = sweeps.filter(sweep => hasWarning(harness, sweep));
     await harness.setForeground(false);

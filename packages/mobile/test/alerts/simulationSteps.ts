@@ -5,7 +5,8 @@ import { LEAD_MINUTES_OPTIONS } from '../../src/domain/alerts/alertSettings';
 import { getUpcomingOccurrences } from '../../src/domain/schedule/occurrences';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { buildRule } from '../builders';
-import { type AlertHarness, flushPromises } from './AlertHarness';
+import { type AlertHarness } from './AlertHarness';
+import { flushPromises } from '../flushPromises';
 
 const ruleArbitrary = fc
   .record({
@@ -85,8 +86,8 @@ const stepArbitrary = fc.record({
   ),
   rules: fc.array(ruleArbitrary, { minLength: 1, maxLength: 2 }),
   settings: settingsArbitrary,
-  /** The time until the next visit. */
-  absenceMs: fc.oneof(
+  /** The time until the app is next opened. */
+  backgroundDurationMs: fc.oneof(
     { weight: 30, arbitrary: fc.integer({ min: MINUTE_MS, max: 4 * HOUR_MS }) },
     { weight: 30, arbitrary: fc.integer({ min: HOUR_MS, max: 2 * DAY_MS }) },
     { weight: 1, arbitrary: fc.integer({ min: 10 * DAY_MS, max: 45 * DAY_MS }) }
@@ -95,7 +96,7 @@ const stepArbitrary = fc.record({
 
 export type SimulationStep = ReturnType<typeof generateSteps>[number];
 
-/** Returns steps whose absences add up to at least `durationMs`. */
+/** Returns steps whose background durations add up to at least `durationMs`. */
 export function generateSteps(seed: number, durationMs: number) {
   const steps = fc.sample(stepArbitrary, {
     seed,
@@ -104,7 +105,7 @@ export function generateSteps(seed: number, durationMs: number) {
   });
   let elapsedMs = 0;
   for (const [index, step] of steps.entries()) {
-    elapsedMs += step.absenceMs;
+    elapsedMs += step.backgroundDurationMs;
     if (elapsedMs >= durationMs) {
       return steps.slice(0, index + 1);
     }

@@ -11,13 +11,12 @@ import type {
   SyncResponse,
 } from '../../src/api/ApiClient';
 import { ApiError } from '../../src/api/ApiError';
-import {
-  MAX_PHOTO_BYTES,
-  MAX_SYNC_RECORD_COUNT,
-} from '../../src/domain/limits';
+import { MAX_SYNC_RECORD_COUNT } from '../../src/domain/limits';
 import type { RemoteLocation } from '../../src/domain/sync/remoteLocation';
 import { FakeServerAccount } from './FakeServerAccount';
 import { FakeServerTransport } from './FakeServerTransport';
+
+const MAX_PHOTO_BYTES = 2 * 1024 * 1024;
 
 /** The server in memory. A fault's route is the name of an `ApiClient` method. */
 export class FakeServer extends FakeServerTransport<keyof ApiClient> {

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Unsubscribe } from '../../src/adapters/Unsubscribe';
 import type { Ceremony } from '../../src/api/ApiClient';
 import type { Location } from '../../src/domain/location';
@@ -18,11 +17,7 @@ import {
   FakePasskeyProvider,
 } from '../fakes/FakePasskeyProvider';
 import type { FakeServer } from '../fakes/FakeServer';
-
-/** The fakes use no real timer, so one turn of the event loop completes all work. */
-export function flushPromises(): Promise<void> {
-  return setImmediate();
-}
+import { flushPromises } from '../flushPromises';
 
 /** One phone's services on fakes. Each action waits for the work that it triggers. */
 export class TestDevice {

@@ -3,7 +3,7 @@ import { toRemoteLocation } from '../../src/domain/sync/remoteLocation';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time';
 import { REQUEST_LATENCY_MS } from '../fakes/FakeServerAccount';
 import { PENDING_ADDRESS, setUpTwoDevices } from './fixtures';
-import { flushPromises } from './TestDevice';
+import { flushPromises } from '../flushPromises';
 
 const ACTIONS = {
   async create({ device, history }) {

@@ -20,11 +20,11 @@ export function describeAlert(
       return `The evening before the ${formatClockTime(alert.occurrenceStart, context)} sweep`;
     case 'leadTime':
     case 'fallback':
-      return `${formatLeadTime(alert)} before ${describeSweep(alert, context)}`;
+      return `${describeLeadTime(alert)} before ${describeSweep(alert, context)}`;
   }
 }
 
-function formatLeadTime({ occurrenceStart, fireAt }: PlannedAlert): string {
+function describeLeadTime({ occurrenceStart, fireAt }: PlannedAlert): string {
   const minutes =
     (Date.parse(occurrenceStart) - Date.parse(fireAt)) / MINUTE_MS;
   return minutes % 60 === 0

@@ -9,7 +9,7 @@ import { planAlerts } from './planAlerts';
 
 const EVERY_DAY = { weekdays: [1, 2, 3, 4, 5, 6, 7], weeksOfMonth: [] };
 
-function planAt(localTime, locations, settings = DEFAULT_ALERT_SETTINGS) {
+function planAlertsAt(localTime, locations, settings = DEFAULT_ALERT_SETTINGS) {
   return planAlerts(locations, settings, parseLocalTime(localTime));
 }
 
@@ -27,7 +27,7 @@ function buildLocations(locationCount, ruleOverrides) {
 
 describe('occurrences', () => {
   test('plans every sweep that starts within 14 days', () => {
-    const alerts = planAt(
+    const alerts = planAlertsAt(
       '2026-05-13 12:00',
       buildLocations(1, { weeksOfMonth: [] })
     );
@@ -41,13 +41,13 @@ describe('occurrences', () => {
   });
 
   test('plans the next sweep across a 21-day gap', () => {
-    const alerts = planAt('2026-07-23 12:00', [buildLocation()]);
+    const alerts = planAlertsAt('2026-07-23 12:00', [buildLocation()]);
 
     expect(listTimes(alerts)).toEqual(['2026-08-12 20:00', '2026-08-13 07:00']);
   });
 
   test('plans the following sweep while one is in progress', () => {
-    const alerts = planAt('2026-07-23 09:00', [buildLocation()]);
+    const alerts = planAlertsAt('2026-07-23 09:00', [buildLocation()]);
 
     expect(listTimes(alerts)).toEqual(['2026-08-12 20:00', '2026-08-13 07:00']);
   });
@@ -57,7 +57,7 @@ describe('occurrences', () => {
       movedForOccurrence: parseLocalTime('2026-05-14 08:00').toISOString(),
     });
 
-    const alerts = planAt('2026-05-13 12:00', [location]);
+    const alerts = planAlertsAt('2026-05-13 12:00', [location]);
 
     expect(listTimes(alerts)).toEqual(['2026-05-27 20:00', '2026-05-28 07:00']);
   });
@@ -67,7 +67,7 @@ describe('occurrences', () => {
       buildRule({ weekdays: [weekday], weeksOfMonth: [] })
     );
 
-    const alerts = planAt('2026-05-11 12:00', [buildLocation({ rules })]);
+    const alerts = planAlertsAt('2026-05-11 12:00', [buildLocation({ rules })]);
 
     expect(listTimes(alerts)).toEqual(
       expect.arrayContaining(['2026-05-12 07:00', '2026-05-15 07:00'])
@@ -83,7 +83,9 @@ describe('occurrences', () => {
       { rules: [buildRule({ sweepDates: ['2026-04-15'] })] },
     ],
   ])('plans nothing for a location that %s', (_name, overrides) => {
-    expect(planAt('2026-05-13 12:00', [buildLocation(overrides)])).toEqual([]);
+    expect(
+      planAlertsAt('2026-05-13 12:00', [buildLocation(overrides)])
+    ).toEqual([]);
   });
 
   test('accepts records without their optional fields', () => {
@@ -93,7 +95,7 @@ describe('occurrences', () => {
     });
     const settings = { leadMinutes: [720, 60], sound: true };
 
-    const alerts = planAt('2026-05-13 12:00', [location], settings);
+    const alerts = planAlertsAt('2026-05-13 12:00', [location], settings);
 
     expect(listTimes(alerts)).toEqual(['2026-05-13 20:00', '2026-05-14 07:00']);
   });
@@ -101,7 +103,10 @@ describe('occurrences', () => {
 
 describe('cap', () => {
   test('keeps 57 sweep alerts and 3 refresh alerts', () => {
-    const alerts = planAt('2026-05-13 12:00', buildLocations(1000, EVERY_DAY));
+    const alerts = planAlertsAt(
+      '2026-05-13 12:00',
+      buildLocations(1000, EVERY_DAY)
+    );
 
     expect(listTimes(alerts, 'sweep')).toHaveLength(57);
     expect(listTimes(alerts, 'refresh')).toHaveLength(3);
@@ -111,7 +116,7 @@ describe('cap', () => {
     const distantLocation = buildLocation();
     const locations = [...buildLocations(5, EVERY_DAY), distantLocation];
 
-    const alerts = planAt('2026-07-23 12:00', locations).filter(
+    const alerts = planAlertsAt('2026-07-23 12:00', locations).filter(
       ({ locationId }) => locationId === distantLocation.id
     );
 
@@ -121,15 +126,15 @@ describe('cap', () => {
   test('does not depend on the order of locations', () => {
     const locations = buildLocations(70, EVERY_DAY);
 
-    expect(planAt('2026-05-13 12:00', [...locations].reverse())).toEqual(
-      planAt('2026-05-13 12:00', locations)
+    expect(planAlertsAt('2026-05-13 12:00', [...locations].reverse())).toEqual(
+      planAlertsAt('2026-05-13 12:00', locations)
     );
   });
 
   test('sorts both kinds together by fireAt', () => {
     const locations = [buildLocation(), ...buildLocations(5, EVERY_DAY)];
 
-    const times = planAt('2026-07-23 12:00', locations).map(
+    const times = planAlertsAt('2026-07-23 12:00', locations).map(
       ({ fireAt }) => fireAt
     );
 
@@ -139,7 +144,7 @@ describe('cap', () => {
 
 describe('refresh alerts', () => {
   test('cover the first three sweeps beyond the window', () => {
-    const alerts = planAt('2026-07-22 12:00', [buildLocation()]);
+    const alerts = planAlertsAt('2026-07-22 12:00', [buildLocation()]);
 
     expect(listTimes(alerts, 'refresh')).toEqual([
       '2026-08-12 20:00',
@@ -150,7 +155,10 @@ describe('refresh alerts', () => {
 
   test('cover the first three sweeps beyond the cap', () => {
     // Nine days take 54 alerts, and the tenth day's first alerts take the rest.
-    const alerts = planAt('2026-05-13 12:00', buildLocations(3, EVERY_DAY));
+    const alerts = planAlertsAt(
+      '2026-05-13 12:00',
+      buildLocations(3, EVERY_DAY)
+    );
 
     expect(listTimes(alerts, 'refresh')).toEqual(
       Array(3).fill('2026-05-23 20:00')
@@ -158,18 +166,21 @@ describe('refresh alerts', () => {
   });
 
   test('go to locations whose next sweep the cap excludes', () => {
-    const alerts = planAt('2026-05-13 12:00', buildLocations(60, EVERY_DAY));
+    const alerts = planAlertsAt(
+      '2026-05-13 12:00',
+      buildLocations(60, EVERY_DAY)
+    );
 
     expect(new Set(alerts.map(({ locationId }) => locationId)).size).toBe(60);
   });
 
   test('have the id of the sweep alert that replaces them', () => {
     const locations = [buildLocation()];
-    const refreshAlert = planAt('2026-05-13 12:00', locations).find(
+    const refreshAlert = planAlertsAt('2026-05-13 12:00', locations).find(
       ({ kind }) => kind === 'refresh'
     );
 
-    const [sweepAlert] = planAt('2026-05-20 12:00', locations);
+    const [sweepAlert] = planAlertsAt('2026-05-20 12:00', locations);
 
     expect(sweepAlert).toEqual({ ...refreshAlert, kind: 'sweep' });
   });

@@ -9,7 +9,7 @@ import {
 const TIMEZONE = 'America/Los_Angeles';
 
 /** Calls `format`, and replaces no-break spaces to keep expectations readable. */
-function formatAt(format, now, localTime, deviceTimezone = TIMEZONE) {
+function formatTimeAt(format, now, localTime, deviceTimezone = TIMEZONE) {
   const context = {
     now: parseLocalTime(now),
     timezone: TIMEZONE,
@@ -42,27 +42,27 @@ describe('formatDayAndTime', () => {
   ])(
     'on Monday 2026-05-11 at 19:00 formats %s as "%s"',
     (localTime, expected) => {
-      expect(formatAt(formatDayAndTime, '2026-05-11 19:00', localTime)).toBe(
-        expected
-      );
+      expect(
+        formatTimeAt(formatDayAndTime, '2026-05-11 19:00', localTime)
+      ).toBe(expected);
     }
   );
 
   test('does not call Tuesday morning "Tomorrow" on Sunday evening', () => {
     expect(
-      formatAt(formatDayAndTime, '2026-05-10 20:00', '2026-05-12 08:00')
+      formatTimeAt(formatDayAndTime, '2026-05-10 20:00', '2026-05-12 08:00')
     ).toBe('Tue, May 12, 8:00 AM');
   });
 
   test('counts a 25-hour day as one day', () => {
     expect(
-      formatAt(formatDayAndTime, '2026-11-01 00:10', '2026-11-01 23:50')
+      formatTimeAt(formatDayAndTime, '2026-11-01 00:10', '2026-11-01 23:50')
     ).toBe('Tonight, 11:50 PM');
   });
 
   test('counts days in the location’s zone', () => {
     expect(
-      formatAt(
+      formatTimeAt(
         formatDayAndTime,
         '2026-05-13 22:00',
         '2026-05-14 08:00',
@@ -74,7 +74,7 @@ describe('formatDayAndTime', () => {
 
 test('formatClockTime omits the zone when the device has an alias of it', () => {
   expect(
-    formatAt(
+    formatTimeAt(
       formatClockTime,
       '2026-05-13 12:00',
       '2026-05-14 08:00',
@@ -87,7 +87,7 @@ test.each([
   ['2026-05-14 08:00', 'tomorrow at 8:00 AM'],
   ['2026-05-15 08:00', 'Fri, May 15 at 8:00 AM'],
 ])('formatTimePhrase formats %s as "%s"', (localTime, expected) => {
-  expect(formatAt(formatTimePhrase, '2026-05-13 12:00', localTime)).toBe(
+  expect(formatTimeAt(formatTimePhrase, '2026-05-13 12:00', localTime)).toBe(
     expected
   );
 });

@@ -43,6 +43,7 @@ test.each([
   { startTime: '09:00' },
   { endTime: '11:00' },
   { months: [4, 5] },
+  { excludeHolidays: true },
   { sweepDates: ['2026-05-14'] },
 ])('a rule that differs by %j does not match', overrides => {
   expect(

@@ -48,7 +48,9 @@ function getScheduleKey(rules: SweepRule[]): string {
       rule.sweepDates.length > 0
         ? rule.sweepDates
         : rule.weekdays.map(weekday => [weekday, ...filters].join(' '));
-    return days.map(day => `${day} ${rule.startTime} ${rule.endTime}`);
+    return days.map(
+      day => `${day} ${rule.startTime} ${rule.endTime} ${rule.excludeHolidays}`
+    );
   });
   return [...new Set(dayKeys)].sort().join(';');
 }

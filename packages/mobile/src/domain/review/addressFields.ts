@@ -1,6 +1,6 @@
 import { formatStreetLine } from '../format/formatAddress';
 import type { Address } from '../location';
-import { normalizeWhitespace } from '../text';
+import { sanitizeText } from '../text';
 
 /** The text of the address fields. `street` includes the house number. */
 export interface AddressFields {
@@ -30,10 +30,10 @@ export function buildTypedAddress(
   countryCode: string | null
 ): Address {
   return {
-    street: normalizeWhitespace(fields.street) || null,
+    street: sanitizeText(fields.street) || null,
     houseRange: null,
-    city: normalizeWhitespace(fields.city) || null,
-    postcode: normalizeWhitespace(fields.postcode) || null,
+    city: sanitizeText(fields.city) || null,
+    postcode: sanitizeText(fields.postcode) || null,
     countryCode,
   };
 }

@@ -5,9 +5,9 @@ export function getDefaultNickname(locations: Location[]): string {
   const nicknames = new Set(
     locations.map(({ nickname }) => nickname.toLowerCase())
   );
-  let number = locations.length + 1;
-  while (nicknames.has(`spot ${number}`)) {
-    number += 1;
+  let nicknameNumber = locations.length + 1;
+  while (nicknames.has(`spot ${nicknameNumber}`)) {
+    nicknameNumber += 1;
   }
-  return `Spot ${number}`;
+  return `Spot ${nicknameNumber}`;
 }

@@ -11,6 +11,7 @@ export function findSweepDay(
   firstDay: number,
   lastDay: number
 ): number | null {
+  // Accuracy data sets list recurring rules without `sweepDates`.
   const { sweepDates = [] } = rule;
   const sweepDay =
     sweepDates.length > 0

@@ -17,3 +17,17 @@ export const locationRecordSchema = z.object({
 });
 
 export type LocationRecord = z.infer<typeof locationRecordSchema>;
+
+export function hasUnsyncedChange({
+  location,
+  isDirty,
+  hasSynced,
+}: LocationRecord): boolean {
+  if (location.deletedAt !== null) {
+    return isDirty && hasSynced;
+  }
+  return (
+    isDirty ||
+    (location.photoLocalUri !== null && location.photoRemoteKey === null)
+  );
+}

@@ -8,7 +8,7 @@ import {
   findRuleError,
   type RuleDraft,
 } from '../../domain/review/ruleDraft';
-import { normalizeWhitespace } from '../../domain/text';
+import { sanitizeText } from '../../domain/text';
 import { resolveTimezone } from '../../domain/timezone';
 import type { LocationChanges } from '../../services/locations/LocationService';
 import { type DraftAddress, useDraftAddress } from './address/useDraftAddress';
@@ -53,7 +53,7 @@ export function useLocationDraft({
 
   const changes: LocationChanges = {};
   if (typedNickname !== null) {
-    changes.nickname = normalizeWhitespace(typedNickname);
+    changes.nickname = sanitizeText(typedNickname);
   }
   if (areRulesEdited) {
     changes.rules = buildValidRules(ruleDrafts);

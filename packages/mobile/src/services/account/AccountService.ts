@@ -2,6 +2,7 @@ import { v4 as generateUuid } from 'uuid';
 import type { Adapters } from '../../adapters/Adapters';
 import { PasskeyError } from '../../adapters/PasskeyProvider';
 import type { Ceremony, SessionResponse } from '../../api/ApiClient';
+import { hasUnsyncedChange } from '../../domain/sync/locationRecord';
 import type { Store } from '../../store/Store';
 import { discardToken, runWithSession } from '../sync/session';
 import type { SyncService } from '../sync/SyncService';
@@ -96,16 +97,11 @@ export class AccountService {
     await this.startSession(session);
   }
 
-  /** Syncs, then counts the locations whose record or photo is not backed up. */
+  /** Syncs, then counts the locations whose edit, deletion or photo is not backed up. */
   async prepareSignOut(): Promise<{ unsyncedCount: number }> {
     await this.syncService.syncNow();
-    const { locations, records } = this.store.getState();
-    const unsyncedLocations = locations.filter(
-      ({ id, photoLocalUri, photoRemoteKey }) =>
-        records.get(id)?.isDirty ||
-        (photoLocalUri !== null && photoRemoteKey === null)
-    );
-    return { unsyncedCount: unsyncedLocations.length };
+    const records = [...this.store.getState().records.values()];
+    return { unsyncedCount: records.filter(hasUnsyncedChange).length };
   }
 
   /** Works offline. With `keepLocations`, the same account later resumes its sync. */

@@ -28,7 +28,11 @@ export function getSyncResetChanges(state: StoreState): StoreChanges {
 }
 
 function getErasureChanges(state: StoreState): StoreChanges {
-  return { removedRecordIds: [...state.records.keys()], scheduledAlerts: [] };
+  return {
+    removedRecordIds: [...state.records.keys()],
+    scheduledAlerts: [],
+    remotelyDisabledNicknames: [],
+  };
 }
 
 export function updateAccount(

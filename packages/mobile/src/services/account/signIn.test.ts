@@ -1,5 +1,5 @@
 import { setUpAccount, setUpGuest } from '../../../test/sync/fixtures';
-import { flushPromises } from '../../../test/sync/TestDevice';
+import { flushPromises } from '../../../test/flushPromises';
 
 test("a guest's two locations merge with the account's one", async () => {
   const { launchDevice, phone } = await setUpAccount();

@@ -23,6 +23,17 @@ describe('prepareSignOut', () => {
       unsyncedCount: 2,
     });
   });
+
+  test('counts a deletion that is not backed up', async () => {
+    const { phone } = await setUpAccount();
+    const id = await phone.createLocation();
+    await phone.setConnected(false);
+    await phone.deleteLocation(id);
+
+    expect(await phone.accountService.prepareSignOut()).toEqual({
+      unsyncedCount: 1,
+    });
+  });
 });
 
 describe('signOut', () => {

@@ -4,7 +4,7 @@ import {
   setUpAccount,
   setUpTwoDevices,
 } from '../../../test/sync/fixtures';
-import { flushPromises } from '../../../test/sync/TestDevice';
+import { flushPromises } from '../../../test/flushPromises';
 import { DAY_MS, MINUTE_MS } from '../../domain/time';
 
 const RESOLVED_ADDRESS = { ...DEFAULT_ADDRESS, addressStatus: 'resolved' };

@@ -8,7 +8,7 @@ import {
   type BackgroundChanges,
 } from '../../domain/sync/applyBackgroundChanges';
 import type { Store, StoreState } from '../../store/Store';
-import { coalesceCalls } from '../sync/coalesceCalls';
+import { coalesceCalls } from '../coalesceCalls';
 import type { SyncService } from '../sync/SyncService';
 
 type AddressAdapters = Pick<
@@ -37,16 +37,16 @@ export class AddressService {
 
   /** Call it after the store has loaded. A failed lookup waits for the next event. */
   start(): Unsubscribe {
-    const fillIf = (condition: boolean): void => {
+    const fillAddressesIf = (condition: boolean): void => {
       if (condition) {
         void this.fillPendingAddresses();
       }
     };
     const subscriptions = [
-      this.adapters.appStateMonitor.subscribe(fillIf),
-      this.adapters.networkMonitor.subscribe(fillIf),
+      this.adapters.appStateMonitor.subscribe(fillAddressesIf),
+      this.adapters.networkMonitor.subscribe(fillAddressesIf),
       this.store.state.subscribe((state, previousState) =>
-        fillIf(hasNewLookup(state, previousState))
+        fillAddressesIf(hasNewLookup(state, previousState))
       ),
     ];
     void this.fillPendingAddresses();

@@ -1,6 +1,6 @@
 import { DEFAULT_POSITION } from '../../../test/fakes/FakePositionProvider';
 import { PENDING_ADDRESS, setUpGuest } from '../../../test/sync/fixtures';
-import { flushPromises } from '../../../test/sync/TestDevice';
+import { flushPromises } from '../../../test/flushPromises';
 import { isAddressLookupEnabled } from './AddressService';
 
 test.each([

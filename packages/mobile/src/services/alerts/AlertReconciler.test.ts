@@ -1,7 +1,5 @@
-import {
-  flushPromises,
-  launchHarness,
-} from '../../../test/alerts/AlertHarness';
+import { launchHarness } from '../../../test/alerts/AlertHarness';
+import { flushPromises } from '../../../test/flushPromises';
 import {
   buildRule,
   formatLocalTime,

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Adapters } from '../../adapters/Adapters';
@@ -7,7 +6,8 @@ import { createAlertPlan } from '../../domain/alerts/planAlerts';
 import type { ScheduledAlert } from '../../domain/alerts/scheduledAlert';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import type { Store, StoreState } from '../../store/Store';
-import type { AlertState } from './alertState';
+import { coalesceCalls } from '../coalesceCalls';
+import { type AlertState, getCurrentAlerts } from './alertState';
 import { buildAlertTimeline } from './alertTimeline';
 import { PlanApplier } from './PlanApplier';
 import type { SchedulerSnapshot } from './schedulerSnapshot';
@@ -18,10 +18,11 @@ const MAX_PLAN_AGE_MS = HOUR_MS;
 
 /** The only writer of planned notifications and of `scheduledAlerts`. */
 export class AlertReconciler {
-  private readonly runSerially = pLimit(1);
+  /** Never rejects. */
+  readonly reconcileAlerts = coalesceCalls(() => this.runReconcile());
+
   private readonly planApplier: PlanApplier;
   private readonly confirmedIds = new Set<string>();
-  private queuedRun: Promise<void> | null = null;
   private shouldRecreateAll = false;
 
   constructor(
@@ -30,24 +31,6 @@ export class AlertReconciler {
     private readonly adapters: Pick<Adapters, 'alertScheduler' | 'clock'>
   ) {
     this.planApplier = new PlanApplier(adapters);
-  }
-
-  /** Calls made before a queued run starts share that run. Never rejects. */
-  reconcileAlerts(): Promise<void> {
-    this.queuedRun ??= this.runSerially(async () => {
-      this.queuedRun = null;
-      const storeState = this.store.getState();
-      // An unloaded store has no locations, so its plan would cancel everything.
-      if (storeState.loadStatus !== 'loaded') {
-        return;
-      }
-      try {
-        await this.reconcileState(storeState);
-      } catch {
-        this.reportFailure(storeState);
-      }
-    });
-    return this.queuedRun;
   }
 
   /**
@@ -62,6 +45,19 @@ export class AlertReconciler {
   /** Android can report a delivery before it updates its pending list. */
   confirmDelivery(notificationId: string): void {
     this.confirmedIds.add(notificationId);
+  }
+
+  private async runReconcile(): Promise<void> {
+    const storeState = this.store.getState();
+    // An unloaded store has no locations, so its plan would cancel everything.
+    if (storeState.loadStatus !== 'loaded') {
+      return;
+    }
+    try {
+      await this.reconcileState(storeState);
+    } catch {
+      this.reportFailure(storeState);
+    }
   }
 
   private async reconcileState(storeState: StoreState): Promise<void> {
@@ -84,7 +80,10 @@ export class AlertReconciler {
       await this.planApplier.applyPlan(plan.alerts, storeState, snapshot);
 
     const alerts = buildAlertTimeline({
-      previousAlerts: previousState.unsavedAlerts ?? storeState.scheduledAlerts,
+      previousAlerts: getCurrentAlerts(
+        previousState,
+        storeState.scheduledAlerts
+      ),
       acceptedAlerts: plan.alerts.filter(({ id }) => acceptedIds.has(id)),
       overdueIds,
       records,

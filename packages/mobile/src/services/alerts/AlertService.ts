@@ -3,14 +3,11 @@ import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '../../adapters/Adapters';
 import type {
   AlertSettingsTarget,
-  NotificationEvent,
   ScheduleResult,
 } from '../../adapters/AlertScheduler';
 import type { Unsubscribe } from '../../adapters/Unsubscribe';
-import { type AlertKey, parseAlertId } from '../../domain/alerts/alertId';
 import { createTestNotification } from '../../domain/alerts/alertNotification';
 import type { AlertSettings } from '../../domain/alerts/alertSettings';
-import { isMovedFor } from '../../domain/schedule/status';
 import type { Store } from '../../store/Store';
 import type { LocationService } from '../locations/LocationService';
 import { AlertReconciler } from './AlertReconciler';
@@ -23,32 +20,39 @@ export class AlertService {
 
   private readonly reconciler: AlertReconciler;
   private readonly runSerially = pLimit(1);
-  private readonly pressedNotificationIds = new Set<string>();
+  private readonly eventHandler: NotificationHandler;
 
   constructor(
     private readonly store: Store,
-    private readonly locationService: LocationService,
+    locationService: LocationService,
     private readonly adapters: Pick<
       Adapters,
       'alertScheduler' | 'appStateMonitor' | 'clock'
     >
   ) {
     this.reconciler = new AlertReconciler(store, this.state, adapters);
+    this.eventHandler = new NotificationHandler(
+      store,
+      this.state,
+      this.reconciler,
+      locationService
+    );
   }
 
   /** Call it at startup, outside React: events also arrive with the app closed. */
   registerEventHandler(): void {
     this.adapters.alertScheduler.setEventHandler(event =>
-      event.type === 'authorizationChanged'
-        ? this.handleAuthorizationChange()
-        : this.handleNotificationEvent(event)
+      this.eventHandler.handleEvent(event)
     );
   }
 
   /** Keeps the alerts current while the app runs. Call it after `store.load()`. */
   start(): Unsubscribe {
     void this.reconciler.recreateAlerts();
-    void this.handleLaunchEvent();
+    void this.adapters.alertScheduler.getLaunchEvent().then(
+      event => this.eventHandler.handleLaunchEvent(event),
+      () => undefined
+    );
     return subscribeToReconcileTriggers(
       this.reconciler,
       this.store,
@@ -107,60 +111,5 @@ export class AlertService {
     }
     await this.reconcileAlerts();
     this.state.setState({ isRequestingPermission: false });
-  }
-
-  private async handleAuthorizationChange(): Promise<void> {
-    // After a failed load, the reconciler leaves the OS unchanged.
-    await this.store.load().catch(() => undefined);
-    await this.reconcileAlerts();
-  }
-
-  private async handleLaunchEvent(): Promise<void> {
-    const event = await this.adapters.alertScheduler
-      .getLaunchEvent()
-      .catch(() => null);
-    // The event handler can receive the same tap first.
-    if (event && !this.pressedNotificationIds.has(event.notificationId)) {
-      await this.handleNotificationEvent(event);
-    }
-  }
-
-  private async handleNotificationEvent({
-    type,
-    notificationId,
-  }: NotificationEvent): Promise<void> {
-    const alert = parseAlertId(notificationId);
-    if (!alert) {
-      return;
-    }
-    if (type === 'pressed') {
-      this.pressedNotificationIds.add(notificationId);
-    }
-    this.reconciler.confirmDelivery(notificationId);
-    try {
-      await this.store.load();
-      await this.applyEvent(type, alert);
-    } catch {
-      // Storage failed, so the location is unchanged and its alerts still fire.
-    }
-    await this.reconcileAlerts();
-  }
-
-  private async applyEvent(
-    type: NotificationEvent['type'],
-    { locationId, occurrenceStart }: AlertKey
-  ): Promise<void> {
-    const location = this.store.getState().records.get(locationId)?.location;
-    if (!location || location.deletedAt) {
-      return;
-    }
-    if (type === 'pressed') {
-      this.state.setState({ pressedLocationId: locationId });
-    } else if (
-      type === 'movedActionPressed' &&
-      !isMovedFor(location, occurrenceStart)
-    ) {
-      await this.locationService.markMoved(locationId, occurrenceStart);
-    }
   }
 }

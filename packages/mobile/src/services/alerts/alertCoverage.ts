@@ -1,3 +1,4 @@
+import { listStartsAfter } from '../../domain/alerts/alertOccurrences';
 import type { AlertSettings } from '../../domain/alerts/alertSettings';
 import {
   FALLBACK_LEAD_MS,
@@ -5,7 +6,11 @@ import {
 } from '../../domain/alerts/alertTimes';
 import type { ScheduledAlert } from '../../domain/alerts/scheduledAlert';
 import type { LocationStatus } from '../../domain/schedule/status';
-import type { AlertState, Reconciliation } from './alertState';
+import {
+  type AlertState,
+  getCurrentAlerts,
+  type Reconciliation,
+} from './alertState';
 
 export type MissingAlertCause =
   | 'permissionUndetermined'
@@ -26,7 +31,7 @@ export type AlertCoverage =
   | { kind: 'pending' }
   /** Not parked, moved, sweeping now or no upcoming sweep. */
   | { kind: 'notNeeded' }
-  | { kind: 'missing'; cause: MissingAlertCause };
+  | { kind: 'missing'; cause: MissingAlertCause; occurrenceStart: string };
 
 export interface AlertCoverageInput {
   locationStatus: LocationStatus;
@@ -41,52 +46,70 @@ export interface AlertCoverageInput {
 /** Returns the alerts before a location's next sweep, or why none will fire. */
 export function getAlertCoverage(input: AlertCoverageInput): AlertCoverage {
   const { location, status, occurrence } = input.locationStatus;
-  if (
-    !occurrence ||
-    !location.parkedHere ||
-    status === 'moved' ||
-    status === 'sweeping'
-  ) {
+  if (!occurrence || !location.parkedHere) {
     return { kind: 'notNeeded' };
   }
-  if (location.muted) {
-    return { kind: 'missing', cause: 'muted' };
+  if (status === 'clear' || status === 'soon') {
+    return getSweepCoverage(input, occurrence.start);
   }
-  return (
-    findUnauthorizedCoverage(input.alertState) ??
-    getSweepCoverage(input, occurrence.start)
-  );
-}
-
-function findUnauthorizedCoverage({
-  authorization,
-  isRequestingPermission,
-}: AlertState): AlertCoverage | null {
-  if (authorization?.permission === 'undetermined') {
-    return isRequestingPermission
-      ? { kind: 'pending' }
-      : { kind: 'missing', cause: 'permissionUndetermined' };
-  }
-  if (authorization?.permission === 'denied') {
-    return { kind: 'missing', cause: 'permissionDenied' };
-  }
-  return authorization?.isChannelBlocked
-    ? { kind: 'missing', cause: 'channelBlocked' }
-    : null;
+  // The sweep on screen needs no alert, but the one after it may lack one.
+  const [startMs] = listStartsAfter(location, input.now.getTime(), 1);
+  const laterCoverage =
+    startMs === undefined
+      ? null
+      : getSweepCoverage(input, new Date(startMs).toISOString());
+  return laterCoverage?.kind === 'missing'
+    ? laterCoverage
+    : { kind: 'notNeeded' };
 }
 
 function getSweepCoverage(
   input: AlertCoverageInput,
   occurrenceStart: string
 ): AlertCoverage {
+  const cause = findBlockingCause(input);
+  if (cause === null) {
+    return getScheduledCoverage(input, occurrenceStart);
+  }
+  const isPromptOpen =
+    cause === 'permissionUndetermined' &&
+    input.alertState.isRequestingPermission;
+  return isPromptOpen
+    ? { kind: 'pending' }
+    : { kind: 'missing', cause, occurrenceStart };
+}
+
+function findBlockingCause({
+  locationStatus: { location },
+  alertState: { authorization },
+}: AlertCoverageInput): MissingAlertCause | null {
+  if (location.muted) {
+    return 'muted';
+  }
+  if (authorization?.permission === 'undetermined') {
+    return 'permissionUndetermined';
+  }
+  if (authorization?.permission === 'denied') {
+    return 'permissionDenied';
+  }
+  return authorization?.isChannelBlocked ? 'channelBlocked' : null;
+}
+
+function getScheduledCoverage(
+  input: AlertCoverageInput,
+  occurrenceStart: string
+): AlertCoverage {
   const { location } = input.locationStatus;
-  const { lastReconciliation, unsavedAlerts } = input.alertState;
+  const { lastReconciliation } = input.alertState;
   // A screen's `now` can predate the reconcile that caused it to render.
   const nowMs = Math.max(
     input.now.getTime(),
     lastReconciliation?.plannedAtMs ?? 0
   );
-  const alerts = (unsavedAlerts ?? input.scheduledAlerts).filter(
+  const alerts = getCurrentAlerts(
+    input.alertState,
+    input.scheduledAlerts
+  ).filter(
     alert =>
       alert.locationId === location.id &&
       alert.occurrenceStart === occurrenceStart
@@ -112,14 +135,15 @@ function getSweepCoverage(
   if (times.length > 0) {
     const hasFailed = lastReconciliation.failedLocationIds.has(location.id);
     const cause = hasFailed ? 'schedulingError' : 'alertLimit';
-    return { kind: 'missing', cause };
+    return { kind: 'missing', cause, occurrenceStart };
   }
   const alert = alerts.filter(({ status }) => status === 'delivered').at(-1);
-  if (alert) {
+  // An alert from before the driver last parked does not cover this stay.
+  if (alert && alert.fireAt >= location.updatedAt) {
     return { kind: 'delivered', alert };
   }
   const cause = startMs - nowMs <= FALLBACK_LEAD_MS ? 'tooLate' : 'quietHours';
-  return { kind: 'missing', cause };
+  return { kind: 'missing', cause, occurrenceStart };
 }
 
 function isCurrent(

@@ -32,3 +32,10 @@ export const INITIAL_ALERT_STATE: AlertState = {
   lastReconciliation: null,
   unsavedAlerts: null,
 };
+
+export function getCurrentAlerts(
+  { unsavedAlerts }: AlertState,
+  storedAlerts: ScheduledAlert[]
+): ScheduledAlert[] {
+  return unsavedAlerts ?? storedAlerts;
+}

@@ -1,7 +1,5 @@
-import {
-  flushPromises,
-  launchHarness,
-} from '../../../test/alerts/AlertHarness';
+import { launchHarness } from '../../../test/alerts/AlertHarness';
+import { flushPromises } from '../../../test/flushPromises';
 import { HOUR_MS } from '../../domain/time';
 
 const FIRST_ALERT_TIME = '2026-05-13 20:00';

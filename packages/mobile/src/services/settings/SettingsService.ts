@@ -29,6 +29,10 @@ export class SettingsService {
     }));
   }
 
+  dismissAlertsDisabledNotice(): Promise<void> {
+    return this.store.update(() => ({ remotelyDisabledNicknames: [] }));
+  }
+
   dismissUnreadableDataNotice(): Promise<void> {
     return this.store.update(() => ({ hasUnreadableDataNotice: false }));
   }

@@ -1,6 +1,6 @@
 import { REQUEST_LATENCY_MS } from '../../../test/fakes/FakeServerAccount';
 import { setUpAccount, setUpTwoDevices } from '../../../test/sync/fixtures';
-import { flushPromises } from '../../../test/sync/TestDevice';
+import { flushPromises } from '../../../test/flushPromises';
 import { ApiError } from '../../api/ApiError';
 import { MINUTE_MS } from '../../domain/time';
 

@@ -17,7 +17,7 @@ export class PhotoSync {
     private readonly session: Session
   ) {}
 
-  async run(): Promise<{ uploadCount: number }> {
+  async transferPhotos(): Promise<{ uploadCount: number }> {
     for (const { id } of this.store.getState().locations) {
       requireAccount(this.store.getState(), this.session);
       try {

@@ -4,7 +4,7 @@ import {
   setUpGuest,
   setUpTwoDevices,
 } from '../../../test/sync/fixtures';
-import { flushPromises } from '../../../test/sync/TestDevice';
+import { flushPromises } from '../../../test/flushPromises';
 import { DAY_MS, MINUTE_MS } from '../../domain/time';
 
 test('an edit made while a sync is in flight is kept and uploaded', async () => {

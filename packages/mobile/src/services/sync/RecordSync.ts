@@ -10,6 +10,7 @@ import {
 } from '../../domain/sync/remoteLocation';
 import { isTombstone } from '../../domain/sync/tombstones';
 import type { Store, StoreState } from '../../store/Store';
+import { addAlertsDisabledNotice } from './addAlertsDisabledNotice';
 import { requireAccount, type Session } from './session';
 import { updateAndDeletePhotos } from './updateAndDeletePhotos';
 
@@ -27,7 +28,7 @@ export class RecordSync {
     private readonly session: Session
   ) {}
 
-  async run(): Promise<{ rejectedCount: number }> {
+  async syncRecords(): Promise<{ rejectedCount: number }> {
     let hasMore = true;
     while (hasMore || this.selectUploads().length > 0) {
       const { cursor } = requireAccount(this.store.getState(), this.session);
@@ -94,14 +95,16 @@ export class RecordSync {
     uploads
       .filter((_, index) => rejectedIndexes.has(index))
       .forEach(({ id }) => this.rejectedIds.add(id));
-    return this.store.update(state => ({
-      account: this.advanceCursor(state, page),
-      upsertedRecords: mergeRecords(
-        state.records,
-        parseRemoteLocations(page.locations),
-        uploads.filter(({ id }) => !this.rejectedIds.has(id))
-      ),
-    }));
+    return this.store.update(state =>
+      addAlertsDisabledNotice(state, {
+        account: this.advanceCursor(state, page),
+        upsertedRecords: mergeRecords(
+          state.records,
+          parseRemoteLocations(page.locations),
+          uploads.filter(({ id }) => !this.rejectedIds.has(id))
+        ),
+      })
+    );
   }
 
   /**
@@ -124,16 +127,18 @@ export class RecordSync {
   private applySnapshot(snapshot: SyncResponse): Promise<void> {
     const remoteIds = new Set(snapshot.locations.map(({ id }) => id));
     const { photoStorage } = this.adapters;
-    return updateAndDeletePhotos(this.store, photoStorage, state => ({
-      account: this.advanceCursor(state, snapshot),
-      removedRecordIds: [...state.records]
-        .filter(([id, record]) => record.hasSynced && !remoteIds.has(id))
-        .map(([id]) => id),
-      upsertedRecords: mergeRecords(
-        state.records,
-        parseRemoteLocations(snapshot.locations)
-      ),
-    }));
+    return updateAndDeletePhotos(this.store, photoStorage, state =>
+      addAlertsDisabledNotice(state, {
+        account: this.advanceCursor(state, snapshot),
+        removedRecordIds: [...state.records]
+          .filter(([id, record]) => record.hasSynced && !remoteIds.has(id))
+          .map(([id]) => id),
+        upsertedRecords: mergeRecords(
+          state.records,
+          parseRemoteLocations(snapshot.locations)
+        ),
+      })
+    );
   }
 
   private advanceCursor(state: StoreState, page: SyncResponse): Account {

@@ -3,7 +3,7 @@ import {
   setUpGuest,
   setUpTwoDevices,
 } from '../../../test/sync/fixtures';
-import { flushPromises } from '../../../test/sync/TestDevice';
+import { flushPromises } from '../../../test/flushPromises';
 import { DAY_MS, SECOND_MS } from '../../domain/time';
 
 describe('triggers', () => {
@@ -185,6 +185,7 @@ describe('tombstone purge', () => {
     await phone.deleteLocation(id);
     clock.advanceBy(31 * DAY_MS);
     await phone.launchApp();
+    expect(phone.state.records.size).toBe(1);
 
     await phone.setConnected(true);
     await phone.setForeground(true);

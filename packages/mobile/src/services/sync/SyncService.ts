@@ -1,14 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '../../adapters/Adapters';
 import type { Unsubscribe } from '../../adapters/Unsubscribe';
-import { isExpiredTombstone } from '../../domain/sync/tombstones';
 import type { Store, StoreState } from '../../store/Store';
-import { coalesceCalls } from './coalesceCalls';
+import { coalesceCalls } from '../coalesceCalls';
 import { PhotoSync } from './PhotoSync';
+import { purgeTombstones } from './purgeTombstones';
 import { RecordSync } from './RecordSync';
 import { RetryTimer } from './RetryTimer';
 import { runWithSession } from './session';
-import { updateAndDeletePhotos } from './updateAndDeletePhotos';
 
 export type SyncStatus = 'idle' | 'syncing' | 'offline' | 'failed';
 
@@ -86,7 +85,7 @@ export class SyncService {
 
   private handleForeground(): void {
     // The next foreground repeats a purge that fails.
-    this.purgeTombstones().catch(() => undefined);
+    purgeTombstones(this.store, this.adapters).catch(() => undefined);
     void this.syncNow();
   }
 
@@ -104,7 +103,7 @@ export class SyncService {
       const { rejectedCount } = await runWithSession(
         store,
         adapters.tokenStorage,
-        session => new RecordSync(store, adapters, session).run()
+        session => new RecordSync(store, adapters, session).syncRecords()
       );
       this.state.setState({ status: 'idle', rejectedCount });
     } catch {
@@ -120,7 +119,7 @@ export class SyncService {
       const { uploadCount } = await runWithSession(
         store,
         adapters.tokenStorage,
-        session => new PhotoSync(store, adapters, session).run()
+        session => new PhotoSync(store, adapters, session).transferPhotos()
       );
       if (uploadCount > 0) {
         await this.syncRecords();
@@ -144,16 +143,6 @@ export class SyncService {
     if (this.isSignedIn() && this.adapters.appStateMonitor.isForeground()) {
       this.retryTimer?.schedule();
     }
-  }
-
-  private purgeTombstones(): Promise<void> {
-    const { clock, photoStorage } = this.adapters;
-    const now = clock.getNow();
-    return updateAndDeletePhotos(this.store, photoStorage, state => ({
-      removedRecordIds: [...state.records.values()]
-        .filter(record => isExpiredTombstone(record, state.account, now))
-        .map(record => record.location.id),
-    }));
   }
 
   private isSignedIn(): boolean {

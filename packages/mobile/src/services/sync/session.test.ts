@@ -1,5 +1,5 @@
 import { setUpAccount, setUpTwoDevices } from '../../../test/sync/fixtures';
-import { flushPromises } from '../../../test/sync/TestDevice';
+import { flushPromises } from '../../../test/flushPromises';
 
 describe('after a 401', () => {
   async function setUpExpiredSession() {
@@ -21,6 +21,11 @@ describe('after a 401', () => {
       signedIn: false,
       isSessionExpired: true,
     });
+  });
+
+  test('the token is removed', async () => {
+    const { phone } = await setUpExpiredSession();
+
     expect(phone.adapters.tokenStorage.token).toBeNull();
   });
 

@@ -1,8 +1,7 @@
-import { parseTimeOfDay } from '../time';
+import { MINUTES_PER_DAY, parseTimeOfDay } from '../time';
 import type { WarningCause } from './signReading';
 
-const HALF_DAY_MINUTES = 12 * 60;
-const DAY_MINUTES = 24 * 60;
+const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 /** Without AM or PM, a start from 12:00 to 5:59 is assumed to be PM. */
 const FIRST_MORNING_HOUR = 6;
 /** One misread AM or PM always gives a range at least this long. */
@@ -48,7 +47,7 @@ export function resolveTimeRange(
 
 export function getDurationMinutes({ startTime, endTime }: TimeRange): number {
   const difference = parseTimeOfDay(endTime) - parseTimeOfDay(startTime);
-  return (difference + DAY_MINUTES) % DAY_MINUTES;
+  return (difference + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
 
 export function isUnusuallyLong(range: TimeRange): boolean {

@@ -1,28 +1,32 @@
 import { quoteExcerpt } from '../excerpt';
 import { filterPhrases, type Phrase, type PhraseOf } from '../phrases/phrase';
 import type { WarningCause } from '../signReading';
-import type { RuleDraft } from './ruleDraft';
+import type { ParsedRule } from './parsedRule';
 
 const MODIFIER_KINDS = ['weeks', 'season', 'side', 'holidays'] as const;
 
 type Modifier = PhraseOf<(typeof MODIFIER_KINDS)[number]>;
 
 /**
- * Applies a sign's weeks, seasons, sides and holiday wording to its `drafts`.
+ * Applies a sign's weeks, seasons, sides and holiday wording to its `parsedRules`.
  * For each kind, the first occurrence shows whether the sign prints it before or
  * after the rules that it governs. Returns warnings for the unused modifiers.
  */
 export function applyModifiers(
-  drafts: RuleDraft[],
+  parsedRules: ParsedRule[],
   phrases: Phrase[]
 ): WarningCause[] {
   const indexesByPhrase = new Map(
     phrases.map((phrase, index) => [phrase, index])
   );
   const getIndex = (phrase: Phrase): number => indexesByPhrase.get(phrase) ?? 0;
-  const spans = drafts.map(draft => {
-    const indexes = draft.ownPhrases.map(getIndex);
-    return { draft, start: Math.min(...indexes), end: Math.max(...indexes) };
+  const spans = parsedRules.map(parsedRule => {
+    const indexes = parsedRule.ownPhrases.map(getIndex);
+    return {
+      parsedRule,
+      start: Math.min(...indexes),
+      end: Math.max(...indexes),
+    };
   });
   const firstSpan = spans[0];
   const lastSpan = spans.at(-1);
@@ -36,23 +40,23 @@ export function applyModifiers(
     const isPrefix = indexes.some(index => index < firstSpan.end);
     const isScopeAmbiguous =
       kind !== 'side' &&
-      modifiers.length !== drafts.length &&
+      modifiers.length !== parsedRules.length &&
       indexes.some(index => index > firstSpan.start && index < lastSpan.end);
 
     const unusedModifiers = new Set(modifiers);
-    for (const { draft, start, end } of spans) {
+    for (const { parsedRule, start, end } of spans) {
       const modifier = isPrefix
         ? modifiers.filter(phrase => getIndex(phrase) < end).at(-1)
         : modifiers.find(phrase => getIndex(phrase) > start);
-      if (modifier && applyModifier(draft.rule, modifier)) {
-        draft.phrases.push(modifier);
+      if (modifier && applyModifier(parsedRule.rule, modifier)) {
+        parsedRule.phrases.push(modifier);
         unusedModifiers.delete(modifier);
       }
       if (
         isScopeAmbiguous ||
         (modifier && mayBeStreetName(modifier, phrases))
       ) {
-        draft.warnings.push({ kind: 'ambiguousGrouping' });
+        parsedRule.warnings.push({ kind: 'ambiguousGrouping' });
       }
     }
     return [...unusedModifiers].map(modifier =>
@@ -71,7 +75,7 @@ function mayBeStreetName(modifier: Modifier, phrases: Phrase[]): boolean {
 }
 
 /** Returns false when `modifier` conflicts with the days of `rule`. */
-function applyModifier(rule: RuleDraft['rule'], modifier: Modifier): boolean {
+function applyModifier(rule: ParsedRule['rule'], modifier: Modifier): boolean {
   const isDated = rule.sweepDates.length > 0;
   switch (modifier.kind) {
     case 'weeks':

@@ -8,21 +8,21 @@ import { applyModifiers } from './applyModifiers';
 import { findUnreadText } from './findUnreadText';
 import { groupClauses } from './groupClauses';
 import { resolveDays, type DaySelection } from './resolveDays';
-import type { DraftReading, RuleDraft } from './ruleDraft';
+import type { ParsedSchedule, ParsedRule } from './parsedRule';
 import { hasPhrase, type Sign } from './sign';
 
 /** Bounds the product of days and times in repetitive text. */
 const MAX_CLAUSE_LENGTH = MAX_RULE_COUNT + 1;
 
 /** Builds the rules that `sign` would give as a sweeping sign. */
-export function buildRules(sign: Sign, today: number): DraftReading {
+export function buildRules(sign: Sign, today: number): ParsedSchedule {
   const warnings = findUnreadText(sign.phrases);
   // Without its date, "WED APR 31" would become a weekly rule.
   if (hasPhrase(sign, 'invalidDate')) {
-    return { drafts: [], warnings };
+    return { parsedRules: [], warnings };
   }
 
-  const drafts: RuleDraft[] = [];
+  const parsedRules: ParsedRule[] = [];
   const clauses = groupClauses(sign.phrases);
   for (const clause of clauses) {
     const exception = findLeadingException(clause);
@@ -38,21 +38,21 @@ export function buildRules(sign: Sign, today: number): DraftReading {
     if (excludesWorkday) {
       continue;
     }
-    const clauseDrafts =
+    const clauseRules =
       clause.length > MAX_CLAUSE_LENGTH ? [] : buildClauseRules(clause, today);
-    if (clauseDrafts.length === 0) {
+    if (clauseRules.length === 0) {
       warnings.push(describeEmptyClause(clause, clauses.length));
     }
-    drafts.push(...clauseDrafts);
+    parsedRules.push(...clauseRules);
   }
 
-  if (drafts.length > MAX_RULE_COUNT) {
-    drafts.length = MAX_RULE_COUNT;
+  if (parsedRules.length > MAX_RULE_COUNT) {
+    parsedRules.length = MAX_RULE_COUNT;
     warnings.unshift({ kind: 'tooManyRules' });
   }
   return {
-    drafts,
-    warnings: [...warnings, ...applyModifiers(drafts, sign.phrases)],
+    parsedRules,
+    warnings: [...warnings, ...applyModifiers(parsedRules, sign.phrases)],
   };
 }
 
@@ -69,7 +69,7 @@ function findLeadingException([first, ...rest]: Phrase[]):
     : undefined;
 }
 
-function buildClauseRules(clause: Phrase[], today: number): RuleDraft[] {
+function buildClauseRules(clause: Phrase[], today: number): ParsedRule[] {
   const times = filterPhrases(clause, 'timeRange');
   const selections = resolveDays(clause, today);
   const dayCount = selections.flatMap(({ fields }) => [
@@ -80,7 +80,7 @@ function buildClauseRules(clause: Phrase[], today: number): RuleDraft[] {
   const isPossiblyTable = times.length > 1 && dayCount > 1;
 
   return selections.flatMap(days =>
-    times.map((time): RuleDraft => {
+    times.map((time): ParsedRule => {
       const warnings = [...days.warnings];
       if (isPossiblyTable || restatesWeekday(days, selections)) {
         warnings.push({ kind: 'ambiguousGrouping' });

@@ -2,7 +2,7 @@ import { MAX_RULE_COUNT } from '../../limits';
 import type { SweepRule } from '../../sweepRule';
 import { mergeExcerpts } from '../excerpt';
 import type { SignWarning } from '../signReading';
-import type { DraftReading } from './ruleDraft';
+import type { ParsedSchedule } from './parsedRule';
 
 const MAX_SIGN_WARNING_COUNT = 5;
 
@@ -13,7 +13,7 @@ interface FinalRules {
 }
 
 /** Assigns ids, removes duplicate rules and warnings, and applies the limits. */
-export function finalizeRules(reading: DraftReading): FinalRules {
+export function finalizeRules(reading: ParsedSchedule): FinalRules {
   const rulesByKey = new Map<string, SweepRule>();
   const ruleWarnings: SignWarning[] = [];
   const signCauses = removeDuplicates(reading.warnings).slice(
@@ -22,20 +22,20 @@ export function finalizeRules(reading: DraftReading): FinalRules {
   );
   const scheduleLineIndexes = new Set<number>();
 
-  for (const draft of reading.drafts) {
-    const key = JSON.stringify(draft.rule);
+  for (const parsedRule of reading.parsedRules) {
+    const key = JSON.stringify(parsedRule.rule);
     if (!rulesByKey.has(key) && rulesByKey.size === MAX_RULE_COUNT) {
       signCauses.push({ kind: 'tooManyRules' });
       break;
     }
     const rule = rulesByKey.get(key) ?? {
       id: `rule-${rulesByKey.size + 1}`,
-      ...draft.rule,
+      ...parsedRule.rule,
     };
     rulesByKey.set(key, rule);
-    const excerpt = mergeExcerpts(draft.phrases);
+    const excerpt = mergeExcerpts(parsedRule.phrases);
     excerpt.lineIndexes.forEach(index => scheduleLineIndexes.add(index));
-    for (const cause of [...excerpt.warnings, ...draft.warnings]) {
+    for (const cause of [...excerpt.warnings, ...parsedRule.warnings]) {
       ruleWarnings.push({ ...cause, ruleId: rule.id });
     }
   }

@@ -4,7 +4,7 @@ import type { WarningCause } from '../signReading';
 import { isUnusuallyLong } from '../timeRange';
 import { hasKind } from '../tokens/token';
 import { buildRules } from './buildRules';
-import type { DraftReading, RuleDraft } from './ruleDraft';
+import type { ParsedSchedule, ParsedRule } from './parsedRule';
 import { isTypicalSweep } from './scheduleShape';
 import {
   hasDaysOrTime,
@@ -15,7 +15,7 @@ import {
 } from './sign';
 
 /** A sign without the wording of another restriction, with its rules. */
-export interface Candidate extends DraftReading {
+export interface Candidate extends ParsedSchedule {
   sign: Sign;
   previousSign: Sign | undefined;
   nextSign: Sign | undefined;
@@ -41,13 +41,15 @@ export function listCandidates(allSigns: Sign[], today: number): Candidate[] {
       mayOwnSchedule(nextSign, sign) ||
       (!followsFooter && mayOwnSchedule(previousSign, sign));
 
-    const { drafts, warnings } = buildRules(sign, today);
-    const hasAllDayRule = drafts.some(({ rule }) => isUnusuallyLong(rule));
+    const { parsedRules, warnings } = buildRules(sign, today);
+    const hasAllDayRule = parsedRules.some(({ rule }) => isUnusuallyLong(rule));
     const mayEndEarlier =
       !sign.hasSweepingFooter &&
       (hasAllDayRule || isRestrictionWithoutSchedule(nextSign));
     return {
-      drafts: mayEndEarlier ? removeTrailingSchedules(drafts) : drafts,
+      parsedRules: mayEndEarlier
+        ? removeTrailingSchedules(parsedRules)
+        : parsedRules,
       warnings: [...warnings, ...quoteDetachedModifiers(nextSign)],
       sign,
       previousSign,
@@ -70,19 +72,23 @@ function mayOwnSchedule(neighbor: Sign | undefined, sign: Sign): boolean {
 }
 
 /** In "TUE 8-10AM / MON-FRI 9AM-5PM / 2 HOUR PARKING", the second schedule is the time limit's. */
-function removeTrailingSchedules(drafts: RuleDraft[]): RuleDraft[] {
-  const getTime = (draft: RuleDraft | undefined): string =>
-    `${draft?.rule.startTime}-${draft?.rule.endTime}`;
-  const hasFirstTime = (draft: RuleDraft): boolean =>
-    getTime(draft) === getTime(drafts[0]);
-  if (drafts.every(hasFirstTime)) {
-    return drafts;
+function removeTrailingSchedules(parsedRules: ParsedRule[]): ParsedRule[] {
+  const getTime = (parsedRule: ParsedRule | undefined): string =>
+    `${parsedRule?.rule.startTime}-${parsedRule?.rule.endTime}`;
+  const hasFirstTime = (parsedRule: ParsedRule): boolean =>
+    getTime(parsedRule) === getTime(parsedRules[0]);
+  if (parsedRules.every(hasFirstTime)) {
+    return parsedRules;
   }
-  return drafts
-    .filter(draft => hasFirstTime(draft) || isTypicalSweep({ drafts: [draft] }))
-    .map(draft => ({
-      ...draft,
-      warnings: [...draft.warnings, { kind: 'ambiguousSign' }],
+  return parsedRules
+    .filter(
+      parsedRule =>
+        hasFirstTime(parsedRule) ||
+        isTypicalSweep({ parsedRules: [parsedRule] })
+    )
+    .map(parsedRule => ({
+      ...parsedRule,
+      warnings: [...parsedRule.warnings, { kind: 'ambiguousSign' }],
     }));
 }
 

@@ -2,36 +2,38 @@
 // alone does not identify the sweeping sign.
 
 import { getDurationMinutes, isUnusuallyLong } from '../timeRange';
-import type { DraftReading } from './ruleDraft';
+import type { ParsedSchedule } from './parsedRule';
 
 /** Rush-hour and overnight bans take more of the week than most sweeps do. */
 const MAX_TYPICAL_WEEKLY_MINUTES = 9 * 60;
 const WORKDAY_MINUTES = 8 * 60;
 const NIGHT_SWEEP_END_TIME = '08:00';
 
-type Schedule = Pick<DraftReading, 'drafts'>;
+type Schedule = Pick<ParsedSchedule, 'parsedRules'>;
 
-export function isTypicalSweep({ drafts }: Schedule): boolean {
-  return drafts.every(
+export function isTypicalSweep({ parsedRules }: Schedule): boolean {
+  return parsedRules.every(
     ({ rule }) =>
       getDurationMinutes(rule) * rule.weekdays.length <=
       MAX_TYPICAL_WEEKLY_MINUTES
   );
 }
 
-export function isNightSweep({ drafts }: Schedule): boolean {
-  return drafts.every(
+export function isNightSweep({ parsedRules }: Schedule): boolean {
+  return parsedRules.every(
     ({ rule }) => rule.endTime <= NIGHT_SWEEP_END_TIME && !isUnusuallyLong(rule)
   );
 }
 
-export function isShorterThanWorkday({ drafts }: Schedule): boolean {
-  return drafts.every(({ rule }) => getDurationMinutes(rule) < WORKDAY_MINUTES);
+export function isShorterThanWorkday({ parsedRules }: Schedule): boolean {
+  return parsedRules.every(
+    ({ rule }) => getDurationMinutes(rule) < WORKDAY_MINUTES
+  );
 }
 
 /** "MON-FRI 4-6PM" with "WED 9-11AM" suggests two signs rather than one. */
-export function hasNestedWeekdays({ drafts }: Schedule): boolean {
-  const weekdayLists = drafts.map(({ rule }) => rule.weekdays);
+export function hasNestedWeekdays({ parsedRules }: Schedule): boolean {
+  const weekdayLists = parsedRules.map(({ rule }) => rule.weekdays);
   return weekdayLists.some(inner =>
     weekdayLists.some(
       outer =>
@@ -43,7 +45,8 @@ export function hasNestedWeekdays({ drafts }: Schedule): boolean {
 
 export function hasEqualDuration(schedules: Schedule[]): boolean {
   const durations = schedules.map(
-    ({ drafts: [draft] }) => draft && getDurationMinutes(draft.rule)
+    ({ parsedRules: [parsedRule] }) =>
+      parsedRule && getDurationMinutes(parsedRule.rule)
   );
   return new Set(durations).size === 1;
 }

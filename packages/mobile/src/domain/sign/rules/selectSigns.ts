@@ -4,7 +4,7 @@ import type { WarningCause } from '../signReading';
 import { isUnusuallyLong } from '../timeRange';
 import { hasKind } from '../tokens/token';
 import { listCandidates, type Candidate } from './listCandidates';
-import type { DraftReading, RuleDraft } from './ruleDraft';
+import type { ParsedSchedule, ParsedRule } from './parsedRule';
 import {
   hasEqualDuration,
   hasNestedWeekdays,
@@ -21,9 +21,11 @@ import { hasDaysOrTime, hasPhrase, isRestriction, type Sign } from './sign';
 export function selectSigns(
   signs: Sign[],
   today: number
-): DraftReading & { hasOtherSigns: boolean } {
+): ParsedSchedule & { hasOtherSigns: boolean } {
   const candidates = listCandidates(signs, today);
-  const readable = candidates.filter(({ drafts }) => drafts.length > 0);
+  const readable = candidates.filter(
+    ({ parsedRules }) => parsedRules.length > 0
+  );
   const labeled = candidates.filter(isLabeled);
   const hasRestrictions = signs.some(
     sign => hasPhrase(sign, 'restriction') || isRestriction(sign)
@@ -37,12 +39,12 @@ export function selectSigns(
     candidate => !selectedSet.has(candidate) && !candidate.isBesideRestriction
   );
 
-  const hasAlternative = rejected.some(({ drafts }) =>
-    drafts.some(({ rule }) => !isUnusuallyLong(rule))
+  const hasAlternative = rejected.some(({ parsedRules }) =>
+    parsedRules.some(({ rule }) => !isUnusuallyLong(rule))
   );
   const hasDissimilarCandidates =
     readable.length > 1 && (labeled.length > 0 || !hasEqualDuration(readable));
-  const drafts = selected.flatMap(candidate =>
+  const parsedRules = selected.flatMap(candidate =>
     addSignWarnings(
       candidate,
       hasAlternative ||
@@ -51,7 +53,7 @@ export function selectSigns(
     )
   );
   return {
-    drafts,
+    parsedRules,
     warnings: [
       ...selected.flatMap(({ warnings }) => warnings),
       ...rejected.flatMap(candidate =>
@@ -157,28 +159,31 @@ function isAmbiguous(candidate: Candidate, hasRestrictions: boolean): boolean {
 }
 
 function addSignWarnings(
-  { sign, drafts }: Candidate,
+  { sign, parsedRules }: Candidate,
   isGuess: boolean
-): RuleDraft[] {
+): ParsedRule[] {
   const label = sign.phrases.find(({ kind }) => kind === 'sweeping');
   const warnings = [...(label?.warnings ?? [])];
   if (isGuess) {
     warnings.push({ kind: 'ambiguousSign' });
   }
-  return drafts.map(draft => ({
-    ...draft,
-    warnings: [...draft.warnings, ...warnings],
+  return parsedRules.map(parsedRule => ({
+    ...parsedRule,
+    warnings: [...parsedRule.warnings, ...warnings],
   }));
 }
 
 /** Schedule text that gave no rule may be a detached part of the sweeping sign. */
-function quoteIncompleteSchedule({ sign, drafts }: Candidate): WarningCause[] {
+function quoteIncompleteSchedule({
+  sign,
+  parsedRules,
+}: Candidate): WarningCause[] {
   const phrases = sign.phrases.filter(
     phrase =>
       isSchedulePhrase(phrase) ||
       hasKind(phrase, 'fragment', 'unsupported', 'invalidDate')
   );
-  return drafts.length === 0 && phrases.length > 0
+  return parsedRules.length === 0 && phrases.length > 0
     ? [quoteExcerpt('unparsedText', mergeExcerpts(phrases))]
     : [];
 }

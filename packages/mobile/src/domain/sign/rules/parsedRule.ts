@@ -3,7 +3,7 @@ import type { Phrase } from '../phrases/phrase';
 import type { WarningCause } from '../signReading';
 
 /** A rule without an id, with the phrases that it was built from. */
-export interface RuleDraft {
+export interface ParsedRule {
   rule: Omit<SweepRule, 'id'>;
   phrases: Phrase[];
   /** The phrases that no other rule shares, which locate the rule in its sign. */
@@ -12,8 +12,8 @@ export interface RuleDraft {
   warnings: WarningCause[];
 }
 
-export interface DraftReading {
-  drafts: RuleDraft[];
+export interface ParsedSchedule {
+  parsedRules: ParsedRule[];
   /** Warnings about text that is part of no rule. */
   warnings: WarningCause[];
 }

@@ -2,8 +2,8 @@ import lookUpTimezone from '@photostructure/tz-lookup';
 import moment from 'moment-timezone';
 import type { Position } from './position';
 
-/** The lookup's compressed borders can be about 10 km from the real ones. */
-const BORDER_OFFSETS_DEGREES = [-0.1, 0, 0.1];
+/** The lookup's compressed borders can be about 25 km from the real ones. */
+const BORDER_OFFSETS_DEGREES = [-0.25, 0, 0.25];
 
 /**
  * A photo may come from another zone, so coordinates take precedence, except

@@ -5,7 +5,6 @@ import { parseAlertId } from '../../src/domain/alerts/alertId';
 import type { AlertNotification } from '../../src/domain/alerts/alertNotification';
 import {
   getOccurrencesUntil,
-  getUpcomingOccurrences,
   type Occurrence,
 } from '../../src/domain/schedule/occurrences';
 import { DAY_MS } from '../../src/domain/time';
@@ -84,8 +83,9 @@ function listCoveredSweeps(harness: AlertHarness, endMs: number) {
   const nowMs = harness.clock.getNow().getTime();
   const coveredCount = countCoveredSweeps(harness);
   return listSweeps(harness, endMs).filter(
-    (sweep, index) =>
-      isShownAsNext(harness, sweep) ||
+    (sweep, index, sweeps) =>
+      sweeps.find(({ locationId }) => locationId === sweep.locationId) ===
+        sweep ||
       (index < coveredCount && Date.parse(sweep.start) > nowMs + DAY_MS)
   );
 }
@@ -131,16 +131,10 @@ function listSweeps({ store, clock }: AlertHarness, endMs: number) {
     .sort((a, b) => (a.start + a.locationId < b.start + b.locationId ? -1 : 1));
 }
 
-function isShownAsNext(harness: AlertHarness, sweep: Occurrence) {
-  const location = harness.getLocation(sweep.locationId);
-  const [next] = getUpcomingOccurrences(location, harness.clock.getNow(), 1);
-  return next.start === sweep.start;
-}
-
 function hasWarning(harness: AlertHarness, sweep: Occurrence) {
+  const coverage = harness.getCoverage(sweep.locationId);
   return (
-    isShownAsNext(harness, sweep) &&
-    harness.getCoverage(sweep.locationId).kind === 'missing'
+    coverage.kind === 'missing' && coverage.occurrenceStart === sweep.start
   );
 }
 

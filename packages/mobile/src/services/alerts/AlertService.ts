@@ -12,6 +12,7 @@ import type { Store } from '../../store/Store';
 import type { LocationService } from '../locations/LocationService';
 import { AlertReconciler } from './AlertReconciler';
 import { type AlertState, INITIAL_ALERT_STATE } from './alertState';
+import { NotificationHandler } from './NotificationHandler';
 import { subscribeToReconcileTriggers } from './reconcileTriggers';
 
 /** Schedules the driver's alerts and handles their notifications' events. */

@@ -16,6 +16,10 @@ test.each([
     'EXCEPT SUN 8AM-9AM',
     '“EXCEPT SUN 8AM-9AM” could be when parking is allowed.',
   ],
+  [
+    'TUE 8AM-10AM STREET CLEANING DEC-MAR',
+    'Dec–Mar is an unusual season for sweeping.',
+  ],
   ['8AM-10AM', 'We found a time but not its days.'],
   ['TUESDAY', 'We couldn’t read the time.'],
   ['THU APR 15 8AM-10AM', 'Wed Apr 15 doesn’t match the weekday on the sign.'],

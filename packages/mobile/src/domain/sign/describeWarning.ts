@@ -1,4 +1,8 @@
-import { formatSweepDate, formatTimeRange } from '../format/formatRule';
+import {
+  formatMonths,
+  formatSweepDate,
+  formatTimeRange,
+} from '../format/formatRule';
 import { MAX_RULE_COUNT } from '../limits';
 import type { WarningCause } from './signReading';
 
@@ -13,6 +17,8 @@ export function describeWarning(warning: WarningCause): string {
       return `We couldn’t see AM or PM, so we assumed ${formatTimeRange(warning.startTime, warning.endTime)}.`;
     case 'unusualTime':
       return `${formatTimeRange(warning.startTime, warning.endTime)} is an unusual time for sweeping.`;
+    case 'unusualSeason':
+      return `${formatMonths(warning.months)} is an unusual season for sweeping.`;
     case 'unparsedText':
       return `We didn’t understand “${warning.text}”.`;
     case 'unsupportedWording':

@@ -98,3 +98,13 @@ test("ignores the print date in a sign's stock number", () => {
     readSign('9AM-2PM TUE | STREET SWEEPING | RV5/12').rules
   ).toMatchObject([{ weekdays: [2], sweepDates: [] }]);
 });
+
+test.each([
+  'TUE 8AM-10AM | FROM APRIL 14',
+  'TUE 8AM-10AM | EFFECTIVE ON APRIL 14',
+  'BEGINS TUESDAY APRIL 14 | 8AM-10AM',
+  'EVERY TUESDAY 8AM-10AM | APRIL 14',
+  'TUESDAYS 8AM-10AM | APRIL 14',
+])('warns that %s may be a weekly sweep', text => {
+  expect(readSign(text).warnings).toMatchObject([{ kind: 'unparsedText' }]);
+});

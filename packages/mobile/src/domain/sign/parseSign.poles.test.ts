@@ -89,6 +89,62 @@ describe('without frames', () => {
     expect(getWarningKinds(reading)).toEqual(['ambiguousSign']);
   });
 
+  test.each([
+    'PERMIT HOLDERS NOT EXEMPT',
+    'PARKING PERMITS DO NOT APPLY',
+    'INCLUDING PERMIT VEHICLES',
+  ])('reads the schedule below the note %s', note => {
+    expect(
+      readSign(
+        `NO PARKING | STREET CLEANING | MON 9AM-11AM | ${note} | THU 9AM-11AM`
+      ).rules
+    ).toMatchObject([{ weekdays: [1] }, { weekdays: [4] }]);
+  });
+
+  test('ignores a note about permits below the footer', () => {
+    expect(
+      readSign('WED 9AM-11AM | STREET CLEANING | PERMITS NOT VALID')
+    ).toMatchObject({
+      rules: [SWEEPING_RULE],
+      warnings: [],
+      hasOtherSigns: false,
+    });
+  });
+
+  test.each([
+    ['RESIDENTS TAKE NOTE | THU 1PM-4PM', 'unparsedText'],
+    ['EXCEPT BY PERMIT | THU 1PM-4PM', 'unparsedText'],
+    ['COMMERCIAL AREA | THU 4AM-6AM', 'unparsedText'],
+    ['PERMITS EXEMPT | NO PARKING THU 1PM-4PM', 'ambiguousSign'],
+    ['NO PARKING THU 9AM-11AM | PERMITS EXEMPT', 'ambiguousSign'],
+    ['THU 7AM-6PM', 'ambiguousSign'],
+  ])('warns that %s may be a second sweep', (text, warningKind) => {
+    const reading = readSign(
+      `NO PARKING WED 9AM-11AM | STREET CLEANING | ${text}`
+    );
+
+    expect(getWarningKinds(reading)).toEqual([warningKind]);
+  });
+
+  test('does not take the season of a second NO PARKING sign', () => {
+    expect(
+      readSign(
+        'NO PARKING WED 9AM-11AM | STREET CLEANING | NO PARKING MAY 15 - SEPT 15'
+      )
+    ).toMatchObject({
+      rules: [{ months: [] }],
+      warnings: [{ kind: 'unparsedText' }],
+    });
+  });
+
+  test.each([
+    'STREET CLEANING WED 9AM-11AM | DEC 1 - APR 1 | SNOW ROUTE',
+    'STREET CLEANING WED 9AM-11AM | NO PARKING DEC 1 - APR 1',
+    'NO PARKING DEC 1 - APR 1 | STREET CLEANING WED 9AM-11AM',
+  ])('warns that the season of %s may be a winter ban', text => {
+    expect(getWarningKinds(readSign(text))).toEqual(['unusualSeason']);
+  });
+
   test('warns when one label follows a weekday ban and a sweep', () => {
     const reading = readSign(
       'NO PARKING 4PM-6PM MON-FRI | 9AM-11AM WED | STREET SWEEPING'

@@ -91,6 +91,15 @@ describe('weeks', () => {
     ]);
   });
 
+  test.each(['BETWEEN 1ST & 3RD', 'THE 2ND BLOCK'])(
+    'warns that %s may name streets',
+    text => {
+      expect(getWarningKinds(readSign(`MON 5AM-7AM | ${text}`))).toEqual([
+        'ambiguousGrouping',
+      ]);
+    }
+  );
+
   test('warns when a monthly sign has no readable week', () => {
     expect(getWarningKinds(readSign('MONDAY OF THE MONTH 5AM-7AM'))).toEqual([
       'missingWeeks',
@@ -108,6 +117,9 @@ describe('times', () => {
     ['8.30am — 10.15am', '08:30', '10:15'],
     ['9AM TO 12NOON', '09:00', '12:00'],
     ['7PM-MIDNIGHT', '19:00', '00:00'],
+    ['9-MIDNIGHT', '21:00', '00:00'],
+    ['12-2AM', '00:00', '02:00'],
+    ['12-12:30AM', '00:00', '00:30'],
     ['12:01AM-5AM', '00:01', '05:00'],
     ['10PM-6AM', '22:00', '06:00'],
     ['08:00 to 10:00', '08:00', '10:00'],
@@ -131,6 +143,24 @@ describe('times', () => {
       warnings: [{ kind: 'missingMeridiem' }],
     });
   });
+
+  test.each([
+    ['9-12AM', '09:00', '12:00'],
+    ['8-12 AM', '08:00', '12:00'],
+    ['10 TO 12 A.M.', '10:00', '12:00'],
+    ['11-12:30AM', '11:00', '12:30'],
+    ['11:00-01:00', '11:00', '13:00'],
+    ['12:00-02:00', '12:00', '14:00'],
+    ['10-2AM', '22:00', '02:00'],
+  ])(
+    'warns that %s could be by day or by night',
+    (text, startTime, endTime) => {
+      expect(readSign(`MON ${text}`)).toMatchObject({
+        rules: [{ startTime, endTime }],
+        warnings: [{ kind: 'missingMeridiem' }],
+      });
+    }
+  );
 
   test('warns about a range that one misread AM or PM would explain', () => {
     expect(getWarningKinds(readSign('MON 8AM-10PM'))).toEqual(['unusualTime']);
@@ -228,6 +258,37 @@ describe('several rules on one sign', () => {
     ]);
   });
 
+  test.each(['EVERY MON 8-10AM', 'WEEKLY MON 8-10AM', 'MON 8-10AM EVERY WEEK'])(
+    'keeps %s weekly beside a rule with weeks',
+    text => {
+      expect(
+        readSign(`${text} | THU 1-3PM 2ND & 4TH WEEK`).rules
+      ).toMatchObject([
+        { weekdays: [1], weeksOfMonth: [] },
+        { weekdays: [4], weeksOfMonth: [2, 4] },
+      ]);
+    }
+  );
+
+  test.each(['MON 8-10AM ALL YEAR', 'YEAR-ROUND MON 8-10AM'])(
+    'keeps %s in every month beside a rule with a season',
+    text => {
+      expect(readSign(`${text} | THU 8-10AM MAY-JUNE`)).toMatchObject({
+        rules: [{ months: [] }, { months: [5, 6] }],
+        warnings: [],
+      });
+    }
+  );
+
+  test.each([
+    'MON 8-10AM | THU 1-3PM 2ND & 4TH WEEK',
+    'MON 8-10AM | THU 1-3PM APR-NOV',
+    'MON 8-10AM | THU 1-3PM EXCEPT JULY',
+    '8-10AM | 2ND MONDAY | THURSDAYS',
+  ])('warns that the weeks or season of %s may govern one day', text => {
+    expect(getWarningKinds(readSign(text))).toContain('ambiguousGrouping');
+  });
+
   test('warns when days and times may be the columns of a table', () => {
     expect(getWarningKinds(readSign('MON THU | 8-10AM 1-3PM'))).toContain(
       'ambiguousGrouping'
@@ -254,7 +315,10 @@ describe('wording that a rule cannot hold', () => {
     'SECOND LAST FRIDAY 8AM-10AM',
     'TUESDAY AFTER THE 1ST MONDAY 8AM-10AM',
     'MON 8AM-10AM EXCEPT 5TH MONDAY',
-    'MON 8AM-10AM EXCEPT DEC-MAR',
+    'MON 8AM-10AM EXCEPT JULY 4',
+    'THIS THURSDAY 8AM-10AM',
+    'EVERY 2ND WEEK TUE 8AM-10AM',
+    'FIRST WEEKDAY OF THE MONTH 8AM-10AM',
   ])('warns about %s', text => {
     expect(getWarningKinds(readSign(text))).toContain('unsupportedWording');
   });

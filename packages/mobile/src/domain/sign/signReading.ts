@@ -6,6 +6,7 @@ export type WarningCause =
   | { kind: 'repairedTime'; text: string; startTime: string; endTime: string }
   | { kind: 'missingMeridiem'; startTime: string; endTime: string }
   | { kind: 'unusualTime'; startTime: string; endTime: string }
+  | { kind: 'unusualSeason'; months: number[] }
   | { kind: 'unparsedText'; text: string }
   | { kind: 'unsupportedWording'; text: string }
   | { kind: 'ambiguousRange'; text: string }

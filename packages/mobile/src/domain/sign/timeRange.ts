@@ -11,7 +11,7 @@ const UNUSUAL_DURATION_MINUTES = 10 * 60;
 export interface ClockTime {
   hour: number;
   minute: number;
-  notation: 'AM' | 'PM' | '24-hour' | 'unmarked';
+  notation: 'AM' | 'PM' | 'midnight' | '24-hour' | 'unmarked';
 }
 
 export interface TimeRange {
@@ -39,10 +39,39 @@ export function resolveTimeRange(
   if (!range) {
     return null;
   }
+  if (start.notation === 'unmarked' && isEndUnreliable(start, end, range)) {
+    return resolveTimeRange(start, { ...end, notation: 'unmarked' });
+  }
+  const isAssumedOvernight =
+    [start, end].some(time => time.notation === 'unmarked') &&
+    end.notation !== 'midnight' &&
+    range.endTime < range.startTime;
   return {
     range,
-    warnings: isUnmarked ? [{ kind: 'missingMeridiem', ...range }] : [],
+    warnings:
+      isUnmarked || isAssumedOvernight
+        ? [{ kind: 'missingMeridiem', ...range }]
+        : [],
   };
+}
+
+/**
+ * Detects an `end` that must not decide the AM or PM of `start`. "9-12AM"
+ * probably ends at noon, and "11:00-01:00" is not on a 24-hour clock.
+ */
+function isEndUnreliable(
+  start: ClockTime,
+  end: ClockTime,
+  range: TimeRange
+): boolean {
+  const isStartShifted =
+    parseTimeOfDay(range.startTime) !== start.hour * 60 + start.minute;
+  const isTwelveAm =
+    end.notation === 'AM' && end.hour === 12 && start.hour !== 12;
+  return (
+    isStartShifted &&
+    (isTwelveAm || (end.notation === '24-hour' && end.hour < 12))
+  );
 }
 
 export function getDurationMinutes({ startTime, endTime }: TimeRange): number {
@@ -58,6 +87,7 @@ function listCandidateTimes({ hour, minute, notation }: ClockTime): string[] {
   const morningMinutes = (hour % 12) * 60 + minute;
   const candidateMinutes = {
     AM: [morningMinutes],
+    midnight: [morningMinutes],
     PM: [morningMinutes + HALF_DAY_MINUTES],
     '24-hour': [(hour % 24) * 60 + minute],
     unmarked: [morningMinutes, morningMinutes + HALF_DAY_MINUTES],

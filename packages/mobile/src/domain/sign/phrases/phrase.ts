@@ -6,13 +6,21 @@ import { hasKind } from '../tokens/token';
 import type { LabelKind } from '../vocabulary';
 
 export type PhraseValue =
-  | { kind: 'days'; weekdays: number[]; weeksOfMonth: number[] }
+  /** `isWeekly` is true when the sign says so: "EVERY MON". */
+  | {
+      kind: 'days';
+      weekdays: number[];
+      weeksOfMonth: number[];
+      isWeekly?: boolean;
+    }
   | { kind: 'exceptDays'; weekdays: number[] }
   /** `weekdays` are those printed between the dates. */
   | { kind: 'dates'; epochDays: number[]; weekdays: number[]; isRange: boolean }
   | { kind: 'timeRange'; range: TimeRange }
   | { kind: 'weeks'; weeksOfMonth: number[] }
   | { kind: 'season'; months: number[] }
+  /** `months` are those excepted from their first day to their last. */
+  | { kind: 'exceptSeason'; months: number[] }
   | { kind: 'side'; side: StreetSide }
   | { kind: 'holidays'; excludeHolidays: boolean }
   | { kind: LabelKind | 'invalidDate' };
@@ -37,7 +45,10 @@ export function isDayPhrase(phrase: Phrase | undefined): boolean {
 }
 
 export function isSchedulePhrase(phrase: Phrase | undefined): boolean {
-  return isDayPhrase(phrase) || hasKind(phrase, 'timeRange', 'weeks', 'season');
+  return (
+    isDayPhrase(phrase) ||
+    hasKind(phrase, 'timeRange', 'weeks', 'season', 'exceptSeason')
+  );
 }
 
 export function filterPhrases<Kind extends Phrase['kind']>(

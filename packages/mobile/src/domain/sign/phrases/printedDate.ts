@@ -8,6 +8,7 @@ import {
 import type { Match } from './phrase';
 import { readConnector } from './readList';
 
+export const MAX_DAY_OF_MONTH = 31;
 /** Wide enough to reach a February 29. Later years come first and win ties. */
 const YEAR_OFFSETS = [2, 1, 0, -1, -2];
 
@@ -44,7 +45,7 @@ export function readYear(
 
 export function getDayOfMonth(token: Token | undefined): number | undefined {
   const day = getValue(token, 'number', 'ordinal') ?? 0;
-  return day >= 1 && day <= 31 ? day : undefined;
+  return day >= 1 && day <= MAX_DAY_OF_MONTH ? day : undefined;
 }
 
 /**
@@ -71,6 +72,11 @@ export function countDaysBetween(start: PrintedDate, end: PrintedDate): number {
   const getDayNumber = ({ month, day }: PrintedDate): number =>
     Date.UTC(1970, month - 1, day) / DAY_MS;
   return (getDayNumber(end) - getDayNumber(start) + 365) % 365;
+}
+
+/** Returns the last day of `month` in a common year. */
+export function getLastDayOfMonth(month: number): number {
+  return new Date(Date.UTC(1970, month, 0)).getUTCDate();
 }
 
 /** The month in "2ND APR-NOV" or "ZONE 5 APR 15" belongs to what follows it. */

@@ -46,6 +46,10 @@ export function readDates(
   return {
     value: [{ kind: 'dates', epochDays, weekdays, isRange }],
     nextIndex,
+    warningKind:
+      !isRange && followsBoundaryWord(tokens, startIndex)
+        ? 'unparsedText'
+        : undefined,
   };
 }
 
@@ -148,5 +152,20 @@ function isSeasonBoundary(
     hasKind(tokens[startIndex - 1], 'starting', 'through') ||
     isMisreadEnd(startIndex - 1, startIndex - 2) ||
     isMisreadEnd(nextIndex, nextIndex + 1)
+  );
+}
+
+/** The date in "BEGINS TUESDAY APR 14" or "FROM APR 14" may start a weekly sweep. */
+function followsBoundaryWord(tokens: Token[], dateIndex: number): boolean {
+  let index = dateIndex - 1;
+  while (
+    tokens[index]?.text !== 'FROM' &&
+    hasKind(tokens[index], 'weekday', 'separator', 'preposition', 'filler')
+  ) {
+    index--;
+  }
+  return (
+    tokens[index]?.text === 'FROM' ||
+    hasKind(tokens[index], 'starting', 'through')
   );
 }

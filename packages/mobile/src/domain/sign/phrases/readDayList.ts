@@ -1,6 +1,13 @@
 import { hasKind, type Token } from '../tokens/token';
 import type { PhraseMatch } from './phrase';
-import { expandList, readList, sortUnique, type ListItem } from './readList';
+import {
+  expandList,
+  hasUnjoinedItems,
+  readConnector,
+  readList,
+  sortUnique,
+  type ListItem,
+} from './readList';
 
 const MONDAY = 1;
 const FRIDAY = 5;
@@ -8,6 +15,7 @@ const FRIDAY = 5;
 export interface DayList extends Omit<PhraseMatch, 'value'> {
   weekdays: number[];
   hasHolidays: boolean;
+  hasUnjoinedItems: boolean;
 }
 
 export function isWorkday(weekday: number): boolean {
@@ -28,13 +36,8 @@ export function readDayList(
       if (!token || !hasKind(token, 'weekday', 'weekdaySet', 'holiday')) {
         return null;
       }
-      // TUESDAY is not excepted in "EXCEPT HOLIDAYS, TUESDAY" or in
-      // "TUESDAY, HOLIDAYS EXCEPTED".
-      const needsAnd =
-        previous &&
-        (previous.value.kind === 'holiday' ||
-          (token.kind === 'holiday' && !followsExcept));
-      return needsAnd && !hasKind(tokens[index - 1], 'and')
+      return previous &&
+        endsList(previous.value, tokens[index - 1], token, followsExcept)
         ? null
         : { value: token, nextIndex: index + 1 };
     }
@@ -52,6 +55,14 @@ export function readDayList(
       ? token.weekdays
       : []
   );
+  // "EXCEPT SUN MON" may except both days.
+  const mayExceptMore =
+    followsExcept &&
+    !hasKind(items.at(-1)?.value, 'holiday') &&
+    hasKind(
+      tokens[readConnector(tokens, nextIndex, false).nextIndex],
+      'weekday'
+    );
   const isPartlyDashed = isPartlyDashedList(namedDays);
   const weekdays = isPartlyDashed
     ? namedDays.map(day => day.value)
@@ -59,12 +70,63 @@ export function readDayList(
   return {
     weekdays: sortUnique([...weekdays, ...setDays]),
     hasHolidays: items.some(item => item.value.kind === 'holiday'),
+    hasUnjoinedItems: hasUnjoinedItems(items),
     nextIndex,
+    warnings:
+      mayExceptMore ||
+      hasCommaAfterHolidays(tokens.slice(startIndex, nextIndex))
+        ? [{ kind: 'ambiguousGrouping' }]
+        : [],
     warningKind:
       isPartlyDashed || isRangeWithoutDash(namedDays)
         ? 'ambiguousRange'
         : undefined,
   };
+}
+
+/** Returns whether `item` starts another list. `connector` is the token before it. */
+function endsList(
+  previous: Token,
+  connector: Token | undefined,
+  item: Token,
+  followsExcept: boolean
+): boolean {
+  if (hasKind(connector, 'and')) {
+    return false;
+  }
+  // TUESDAY is not excepted in "TUESDAY, HOLIDAYS EXCEPTED".
+  if (!followsExcept) {
+    return previous.kind === 'holiday' || item.kind === 'holiday';
+  }
+  // Nor is it in "EXCEPT HOLIDAYS, TUESDAY", whereas SUNDAY probably would be.
+  if (previous.kind === 'holiday') {
+    return (
+      !hasKind(connector, 'separator') || getWeekdays(item).some(isWorkday)
+    );
+  }
+  // In "EXCEPT SUNDAY / MON WED FRI", the week starts again after the exception.
+  const lastWeekday = Math.max(...getWeekdays(previous));
+  return (
+    !hasKind(connector, 'dash', 'through') &&
+    getWeekdays(item).some(
+      weekday => isWorkday(weekday) && weekday < lastWeekday
+    )
+  );
+}
+
+function getWeekdays(token: Token): number[] {
+  if (token.kind === 'weekdaySet') {
+    return token.weekdays;
+  }
+  return token.kind === 'weekday' ? [token.value] : [];
+}
+
+/** "EXCEPT HOLIDAYS, SATURDAY" may also be a Saturday sweep. */
+function hasCommaAfterHolidays(tokens: Token[]): boolean {
+  return tokens.some(
+    (token, index) =>
+      token.kind === 'holiday' && hasKind(tokens[index + 1], 'separator')
+  );
 }
 
 /** "TUE THU-SAT" is probably "TUE-THU-SAT" with one dash lost. */

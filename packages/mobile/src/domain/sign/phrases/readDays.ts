@@ -2,6 +2,7 @@ import { hasKind, type Token } from '../tokens/token';
 import { ALL_WEEKDAYS } from '../vocabulary';
 import type { PhraseMatch, PhraseValue } from './phrase';
 import { isWorkday, readDayList, type DayList } from './readDayList';
+import { readConnector } from './readList';
 
 /** Reads "MON THRU FRI", "EXCEPT SUN & HOLIDAYS" or "SUNDAYS EXCEPTED". */
 export function readDays(tokens: Token[], index: number): PhraseMatch | null {
@@ -30,11 +31,32 @@ export function readDays(tokens: Token[], index: number): PhraseMatch | null {
       nextIndex: hasTime ? nextIndex + 1 : nextIndex,
     };
   }
+  const isWeekendOnly = !weekdays.some(isWorkday);
+  // "SUNDAYS NOT ENFORCED"
+  if (isWeekendOnly && hasKind(tokens[nextIndex], 'negation')) {
+    return createQualifiedDays(
+      { ...list, warningKind: 'unparsedText', nextIndex: nextIndex + 1 },
+      true
+    );
+  }
+  const mayBeExcepted =
+    isWeekendOnly && precedesExceptedHolidays(tokens, nextIndex);
+  const isWeekly = hasKind(tokens[index - 1], 'every');
   return {
-    value: [{ kind: 'days', weekdays, weeksOfMonth: [] }],
+    value: [{ kind: 'days', weekdays, weeksOfMonth: [], isWeekly }],
     nextIndex,
-    warningKind: hasHolidays ? 'unparsedText' : list.warningKind,
+    warningKind:
+      hasHolidays || mayBeExcepted ? 'unparsedText' : list.warningKind,
   };
+}
+
+/** "SUNDAYS, HOLIDAYS EXCEPTED" may except both. */
+function precedesExceptedHolidays(tokens: Token[], index: number): boolean {
+  const { nextIndex } = readConnector(tokens, index, false);
+  return (
+    hasKind(tokens[nextIndex], 'holiday') &&
+    hasKind(tokens[nextIndex + 1], 'excepted')
+  );
 }
 
 function createQualifiedDays(list: DayList, isExcluded: boolean): PhraseMatch {

@@ -72,6 +72,11 @@ export function isRangeEnd(items: ListItem<unknown>[], index: number): boolean {
   );
 }
 
+/** Returns whether only a space or a line break separates two of `items`. */
+export function hasUnjoinedItems(items: ListItem<unknown>[]): boolean {
+  return items.slice(1).some(item => item.connector === 'none');
+}
+
 /** Expands the ranges among `items`, whose values are in 1..`cycleLength`. */
 export function expandList(
   items: ListItem<number>[],

@@ -1,8 +1,10 @@
 import { mergeExcerpts, quoteExcerpt } from '../excerpt';
 import { hasKind, type Token } from '../tokens/token';
+import { discardIfExcepted, findNextItemIndex } from './discardIfExcepted';
 import type { Phrase, PhraseMatch, PhraseValue } from './phrase';
 import { readDamagedDate, readDates } from './readDates';
 import { readDays } from './readDays';
+import { readExceptedSeason } from './readExceptedSeason';
 import { readIncompleteTimeRange } from './readIncompleteTimeRange';
 import { readSeason } from './readSeason';
 import { readDaysWithWeeks, readWeeks } from './readWeeks';
@@ -11,16 +13,23 @@ import { readDaysWithWeeks, readWeeks } from './readWeeks';
 export function readPhrases(tokens: Token[], today: number): Phrase[] {
   const phrases: Phrase[] = [];
   let nextIndex = 0;
+  let exceptedItemIndex: number | null = null;
   tokens.forEach((token, index) => {
     if (index < nextIndex) {
       return;
     }
-    const match: PhraseMatch = readSchedulePhrase(tokens, index, today) ??
+    const schedule = readSchedulePhrase(tokens, index, today);
+    const match: PhraseMatch = (schedule &&
+      discardIfExcepted(schedule, tokens, index === exceptedItemIndex)) ??
+      readExceptedSeason(tokens, index) ??
       readUnsupportedException(tokens, index, today) ?? {
         value: convertToken(token, tokens[index - 1], tokens[index + 1]),
         nextIndex: index + 1,
       };
     nextIndex = match.nextIndex;
+    if (token.kind === 'except' || index === exceptedItemIndex) {
+      exceptedItemIndex = findNextItemIndex(tokens, nextIndex);
+    }
     const excerpt = mergeExcerpts(tokens.slice(index, nextIndex));
     excerpt.warnings.push(...(match.warnings ?? []));
     if (match.warningKind) {
@@ -47,7 +56,7 @@ function readSchedulePhrase(
   );
 }
 
-/** Reads "EXCEPT 9AM-3PM", "EXCEPT 5TH MONDAY" or "EXCEPT DEC-MAR". */
+/** Reads "EXCEPT 9AM-3PM", "EXCEPT 5TH MONDAY" or "EXCEPT JULY 4". */
 function readUnsupportedException(
   tokens: Token[],
   index: number,
@@ -79,6 +88,13 @@ function convertToken(
         (isListItem(next) && !isScheduleToken(previous))
         ? [{ kind: 'fragment' }]
         : [];
+    case 'weekly':
+      return [{ kind: 'weeks', weeksOfMonth: [] }];
+    case 'allYear':
+      return [{ kind: 'season', months: [] }];
+    case 'negation':
+      return [{ kind: 'unsupported' }];
+    case 'preposition':
     case 'between':
     case 'every':
     case 'only':
@@ -88,6 +104,7 @@ function convertToken(
     case 'number':
     case 'except':
     case 'excepted':
+    case 'notExempt':
     case 'including':
     case 'included':
       return [{ kind: 'unknown' }];

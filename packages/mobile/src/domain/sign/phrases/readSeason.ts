@@ -5,10 +5,16 @@ import {
   type Token,
 } from '../tokens/token';
 import type { Match, PhraseMatch } from './phrase';
-import { countDaysBetween, readPrintedDate } from './printedDate';
+import {
+  countDaysBetween,
+  getLastDayOfMonth,
+  MAX_DAY_OF_MONTH,
+  readPrintedDate,
+} from './printedDate';
 import {
   expandCyclicRange,
   expandList,
+  hasUnjoinedItems,
   readConnector,
   readList,
   readValueList,
@@ -24,6 +30,11 @@ const SEASON_BOUNDARY_DAYS = [1, 15, 16, 28, 30, 31];
 
 interface Season {
   months: number[];
+  /** `months` without those that the season covers only in part. */
+  wholeMonths: number[];
+  hasYear: boolean;
+  /** Whether only a space separates two of its months, or it from the previous season. */
+  hasUnjoinedItems: boolean;
   isDashMissing: boolean;
 }
 
@@ -32,21 +43,36 @@ export function readSeason(
   tokens: Token[],
   startIndex: number
 ): PhraseMatch | null {
+  const { value: seasons, nextIndex } = readSeasonList(tokens, startIndex);
+  if (seasons.length === 0) {
+    return null;
+  }
+  const months = sortUnique(seasons.flatMap(season => season.months));
+  return {
+    value: [{ kind: 'season', months: months.length === 12 ? [] : months }],
+    nextIndex,
+    warningKind: seasons.some(season => season.isDashMissing)
+      ? 'ambiguousRange'
+      : undefined,
+  };
+}
+
+export function readSeasonList(
+  tokens: Token[],
+  startIndex: number
+): Match<Season[]> {
   const { value: items, nextIndex } = readList(
     tokens,
     startIndex,
     index => readDateRange(tokens, index) ?? readMonthList(tokens, index)
   );
-  if (items.length === 0) {
-    return null;
-  }
-  const months = sortUnique(items.flatMap(item => item.value.months));
   return {
-    value: [{ kind: 'season', months: months.length === 12 ? [] : months }],
+    value: items.map(({ value, connector }, index) => ({
+      ...value,
+      hasUnjoinedItems:
+        value.hasUnjoinedItems || (index > 0 && connector === 'none'),
+    })),
     nextIndex,
-    warningKind: items.some(item => item.value.isDashMissing)
-      ? 'ambiguousRange'
-      : undefined,
   };
 }
 
@@ -80,7 +106,21 @@ function readDateRange(tokens: Token[], index: number): Match<Season> | null {
     return null;
   }
   const months = expandCyclicRange(start.value.month, end.value.month, 12);
-  return { value: { months, isDashMissing }, nextIndex: end.nextIndex };
+  const wholeMonths = months.slice(
+    start.value.day === 1 ? 0 : 1,
+    end.value.day >= getLastDayOfMonth(end.value.month) ? undefined : -1
+  );
+  const hasYear = [start, end].some(({ value }) => value.year !== undefined);
+  return {
+    value: {
+      months,
+      wholeMonths,
+      hasYear,
+      hasUnjoinedItems: isDashMissing,
+      isDashMissing,
+    },
+    nextIndex: end.nextIndex,
+  };
 }
 
 /** "APR 1 NOV 30" is a season, whereas "APR 8 JUL 22" and longer lists are dates. */
@@ -109,7 +149,9 @@ function readMonthEnd(
   index: number
 ): Match<PrintedDate> | null {
   const month = getValue(tokens[index], 'month');
-  return month ? { value: { month, day: 28 }, nextIndex: index + 1 } : null;
+  return month
+    ? { value: { month, day: getLastDayOfMonth(month) }, nextIndex: index + 1 }
+    : null;
 }
 
 /** One month alone is not a season: it may be a name or half of a misread range. */
@@ -123,5 +165,20 @@ function readMonthList(tokens: Token[], index: number): Match<Season> | null {
   const months = isDashMissing
     ? expandCyclicRange(first.value, second.value, 12)
     : expandList(items, 12);
-  return { value: { months, isDashMissing }, nextIndex };
+  // "DEC - MAR 15" ends with a day, and "DEC-MAR 2027" with a year.
+  const trailingNumber = getValue(tokens[nextIndex], 'number', 'ordinal') ?? 0;
+  const wholeMonths = months.filter(
+    month => trailingNumber === 0 || month !== items.at(-1)?.value
+  );
+  const hasYear = trailingNumber > MAX_DAY_OF_MONTH;
+  return {
+    value: {
+      months,
+      wholeMonths,
+      hasYear,
+      hasUnjoinedItems: hasUnjoinedItems(items),
+      isDashMissing,
+    },
+    nextIndex,
+  };
 }

@@ -36,6 +36,13 @@ export function readDaysWithWeeks(
   if (!days || days.hasHolidays || !weeks?.isSupported) {
     return null;
   }
+  // In "EVERY MON, THU 2ND & 4TH WEEK", the weeks are not Monday's.
+  if (
+    hasKind(tokens[index - 1], 'every', 'weekly') &&
+    days.weekdays.length > 1
+  ) {
+    return null;
+  }
   const nextDays = readDayList(tokens, weeks.nextIndex);
   return nextDays && !readWeekList(tokens, nextDays.nextIndex)
     ? null
@@ -49,6 +56,8 @@ function combineLists(weeks: WeekList, days: DayList): PhraseMatch {
     ],
     nextIndex: Math.max(weeks.nextIndex, days.nextIndex),
     warningKind: weeks.warningKind ?? days.warningKind,
+    // "2ND MONDAY / THURSDAYS" may be two rules.
+    warnings: days.hasUnjoinedItems ? [{ kind: 'ambiguousGrouping' }] : [],
   };
 }
 
@@ -69,6 +78,12 @@ function readWeekList(tokens: Token[], startIndex: number): WeekList | null {
       value === LAST_WEEK &&
       ((index > 0 && connector !== 'and') || isRangeEnd(items, index + 1))
   );
+  // "EVERY 2ND WEEK" is an interval, and "FIRST WEEKDAY" is a single day.
+  const isInterval =
+    items.length === 1 &&
+    hasKind(tokens[startIndex - 1], 'every') &&
+    hasKind(tokens[nextIndex], 'week');
+  const countsDays = tokens[nextIndex]?.text === 'WEEKDAY';
   const weeks = expandList(items, MAX_WEEK);
   // Some signs print "1ST-3RD" for the first and third weeks.
   const isAmbiguous =
@@ -77,7 +92,11 @@ function readWeekList(tokens: Token[], startIndex: number): WeekList | null {
   return {
     value: weeks[0] === LAST_WEEK ? [...weeks.slice(1), LAST_WEEK] : weeks,
     nextIndex: skipWeekWord(nextIndex),
-    isSupported: !countsFromEnd && items.every(item => item.value <= MAX_WEEK),
+    isSupported:
+      !countsFromEnd &&
+      !isInterval &&
+      !countsDays &&
+      items.every(item => item.value <= MAX_WEEK),
     warningKind: isAmbiguous ? 'ambiguousRange' : undefined,
   };
 }

@@ -3,14 +3,26 @@ import { filterPhrases, type Phrase, type PhraseOf } from '../phrases/phrase';
 import type { WarningCause } from '../signReading';
 import type { ParsedRule } from './parsedRule';
 
-const MODIFIER_KINDS = ['weeks', 'season', 'side', 'holidays'] as const;
+const MODIFIER_KINDS = [
+  'weeks',
+  'season',
+  'exceptSeason',
+  'side',
+  'holidays',
+] as const;
+const ALL_MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
 type Modifier = PhraseOf<(typeof MODIFIER_KINDS)[number]>;
 
+/** The indexes of the first and last of a rule's `ownPhrases`. */
+interface Span {
+  start: number;
+  end: number;
+}
+
 /**
  * Applies a sign's weeks, seasons, sides and holiday wording to its `parsedRules`.
- * For each kind, the first occurrence shows whether the sign prints it before or
- * after the rules that it governs. Returns warnings for the unused modifiers.
+ * Returns warnings for the unused modifiers.
  */
 export function applyModifiers(
   parsedRules: ParsedRule[],
@@ -20,13 +32,9 @@ export function applyModifiers(
     phrases.map((phrase, index) => [phrase, index])
   );
   const getIndex = (phrase: Phrase): number => indexesByPhrase.get(phrase) ?? 0;
-  const spans = parsedRules.map(parsedRule => {
-    const indexes = parsedRule.ownPhrases.map(getIndex);
-    return {
-      parsedRule,
-      start: Math.min(...indexes),
-      end: Math.max(...indexes),
-    };
+  const spans = parsedRules.map(({ ownPhrases }): Span => {
+    const indexes = ownPhrases.map(getIndex);
+    return { start: Math.min(...indexes), end: Math.max(...indexes) };
   });
   const firstSpan = spans[0];
   const lastSpan = spans.at(-1);
@@ -37,56 +45,125 @@ export function applyModifiers(
   return MODIFIER_KINDS.flatMap(kind => {
     const modifiers: Modifier[] = filterPhrases(phrases, kind);
     const indexes = modifiers.map(getIndex);
-    const isPrefix = indexes.some(index => index < firstSpan.end);
     const isScopeAmbiguous =
       kind !== 'side' &&
       modifiers.length !== parsedRules.length &&
       indexes.some(index => index > firstSpan.start && index < lastSpan.end);
+    const assignedModifiers = assignModifiers(modifiers, spans, getIndex);
 
     const unusedModifiers = new Set(modifiers);
-    for (const { parsedRule, start, end } of spans) {
-      const modifier = isPrefix
-        ? modifiers.filter(phrase => getIndex(phrase) < end).at(-1)
-        : modifiers.find(phrase => getIndex(phrase) > start);
-      if (modifier && applyModifier(parsedRule.rule, modifier)) {
+    parsedRules.forEach((parsedRule, ruleIndex) => {
+      const modifier = assignedModifiers[ruleIndex];
+      let isGuess = isScopeAmbiguous;
+      if (modifier && applyModifier(parsedRule, modifier)) {
         parsedRule.phrases.push(modifier);
         unusedModifiers.delete(modifier);
+        const governedRules = parsedRules.filter(
+          (_, index) => assignedModifiers[index] === modifier
+        );
+        isGuess ||=
+          narrowsRule(modifier) &&
+          (mayBeStreetName(modifier, phrases) ||
+            hasSeparateTimes(governedRules));
       }
-      if (
-        isScopeAmbiguous ||
-        (modifier && mayBeStreetName(modifier, phrases))
-      ) {
+      if (isGuess) {
         parsedRule.warnings.push({ kind: 'ambiguousGrouping' });
       }
-    }
+    });
     return [...unusedModifiers].map(modifier =>
       quoteExcerpt('unparsedText', modifier)
     );
   });
 }
 
-/** A single "3RD" apart from the weekdays may be a street name in the photo. */
+/**
+ * Returns the modifier that governs each of `spans`. Unless each span has its
+ * own, the first modifier shows whether the sign prints them before or after.
+ */
+function assignModifiers(
+  modifiers: Modifier[],
+  spans: Span[],
+  getIndex: (phrase: Phrase) => number
+): (Modifier | undefined)[] {
+  const indexes = modifiers.map(getIndex);
+  const isOneToOne =
+    indexes.length === spans.length &&
+    indexes.every(
+      (index, spanIndex) =>
+        index > (spans[spanIndex - 1]?.end ?? -1) &&
+        index < (spans[spanIndex + 1]?.start ?? Infinity)
+    );
+  if (isOneToOne) {
+    return modifiers;
+  }
+  const isPrefix = indexes.some(index => index < (spans[0]?.end ?? 0));
+  return spans.map(({ start, end }) =>
+    isPrefix
+      ? modifiers.filter(modifier => getIndex(modifier) < end).at(-1)
+      : modifiers.find(modifier => getIndex(modifier) > start)
+  );
+}
+
+/** Returns whether `modifier` limits a rule to some weeks or months. */
+function narrowsRule(modifier: Modifier): boolean {
+  switch (modifier.kind) {
+    case 'weeks':
+      return modifier.weeksOfMonth.length > 0;
+    case 'season':
+    case 'exceptSeason':
+      return modifier.months.length > 0;
+    case 'side':
+    case 'holidays':
+      return false;
+  }
+}
+
+/** In "MON 8-10AM / THU 1-3PM APR-NOV", the season may be Thursday's alone. */
+function hasSeparateTimes(parsedRules: ParsedRule[]): boolean {
+  const times = parsedRules.flatMap(({ phrases }) =>
+    filterPhrases(phrases, 'timeRange')
+  );
+  return new Set(times).size > 1;
+}
+
+/** "3RD" or "1ST & 3RD" apart from the weekdays may name streets. */
 function mayBeStreetName(modifier: Modifier, phrases: Phrase[]): boolean {
   return (
     modifier.kind === 'weeks' &&
-    !modifier.text.includes(' ') &&
+    !modifier.text.includes('WEEK') &&
     !phrases.some(({ kind }) => kind === 'monthly')
   );
 }
 
 /** Returns false when `modifier` conflicts with the days of `rule`. */
-function applyModifier(rule: ParsedRule['rule'], modifier: Modifier): boolean {
+function applyModifier(
+  { rule, phrases }: ParsedRule,
+  modifier: Modifier
+): boolean {
   const isDated = rule.sweepDates.length > 0;
   switch (modifier.kind) {
     case 'weeks':
       if (isDated || rule.weeksOfMonth.length > 0) {
         return false;
       }
+      if (filterPhrases(phrases, 'days').some(days => days.isWeekly)) {
+        return !narrowsRule(modifier);
+      }
       rule.weeksOfMonth = modifier.weeksOfMonth;
       return true;
     case 'season':
       rule.months = isDated ? [] : modifier.months;
       return !isDated;
+    case 'exceptSeason': {
+      const months = (rule.months.length > 0 ? rule.months : ALL_MONTHS).filter(
+        month => !modifier.months.includes(month)
+      );
+      if (isDated || months.length === 0) {
+        return false;
+      }
+      rule.months = months.length === ALL_MONTHS.length ? [] : months;
+      return true;
+    }
     case 'side':
       rule.side = modifier.side;
       return true;

@@ -78,11 +78,18 @@ function buildClauseRules(clause: Phrase[], today: number): ParsedRule[] {
   ]).length;
   // "MON THU / 8-10AM 1-3PM" may be a table with one column for each day.
   const isPossiblyTable = times.length > 1 && dayCount > 1;
+  // In "MON 8-10AM NOT ON THU 1-3PM", the second time is the exception's.
+  const mayExceptTime =
+    times.length > 1 && filterPhrases(clause, 'exceptDays').length > 0;
 
   return selections.flatMap(days =>
     times.map((time): ParsedRule => {
       const warnings = [...days.warnings];
-      if (isPossiblyTable || restatesWeekday(days, selections)) {
+      if (
+        isPossiblyTable ||
+        mayExceptTime ||
+        restatesWeekday(days, selections)
+      ) {
         warnings.push({ kind: 'ambiguousGrouping' });
       }
       if (isUnusuallyLong(time.range)) {

@@ -91,6 +91,12 @@ function selectDates(clause: Phrase[], today: number): DaySelection {
   const hasWeeks = weekdaySelections.some(
     ({ weeksOfMonth }) => weeksOfMonth.length > 0
   );
+  // "EVERY TUESDAY / APR 14" may give the first of many sweeps.
+  const mayRecur =
+    !datePhrases.some(({ isRange }) => isRange) &&
+    filterPhrases(clause, 'days').some(
+      ({ isWeekly, text }) => isWeekly || text.endsWith('DAYS')
+    );
   if (mismatchedDay !== undefined) {
     warnings.push({
       kind: 'weekdayMismatch',
@@ -99,6 +105,7 @@ function selectDates(clause: Phrase[], today: number): DaySelection {
   } else if (
     hasWeekdayWithoutDate ||
     hasWeeks ||
+    mayRecur ||
     epochDays.length > MAX_SWEEP_DATE_COUNT
   ) {
     warnings.push(quoteExcerpt('unparsedText', mergeExcerpts(phrases)));

@@ -8,6 +8,8 @@ import type { ParsedSchedule } from './parsedRule';
 const MAX_TYPICAL_WEEKLY_MINUTES = 9 * 60;
 const WORKDAY_MINUTES = 8 * 60;
 const NIGHT_SWEEP_END_TIME = '08:00';
+const JANUARY = 1;
+const SUMMER_MONTHS = [6, 7, 8];
 
 type Schedule = Pick<ParsedSchedule, 'parsedRules'>;
 
@@ -22,6 +24,15 @@ export function isTypicalSweep({ parsedRules }: Schedule): boolean {
 export function isNightSweep({ parsedRules }: Schedule): boolean {
   return parsedRules.every(
     ({ rule }) => rule.endTime <= NIGHT_SWEEP_END_TIME && !isUnusuallyLong(rule)
+  );
+}
+
+/** A winter season is more often a snow ban's, or the months without sweeping. */
+export function isWinterOnly({ parsedRules }: Schedule): boolean {
+  return parsedRules.every(
+    ({ rule }) =>
+      rule.months.includes(JANUARY) &&
+      !rule.months.some(month => SUMMER_MONTHS.includes(month))
   );
 }
 

@@ -35,12 +35,17 @@ export function selectSigns(
     ? selectLabeled(labeled, readable)
     : selectUnlabeled(readable, hasRestrictions, labeled.length > 0);
   const selectedSet = new Set(selected);
+  // A schedule beside a restriction is that restriction's, unless it matches the sweep.
   const rejected = candidates.filter(
-    candidate => !selectedSet.has(candidate) && !candidate.isBesideRestriction
+    candidate =>
+      !selectedSet.has(candidate) &&
+      (!candidate.isBesideRestriction || isSimilarSweep(candidate, selected[0]))
   );
 
   const hasAlternative = rejected.some(({ parsedRules }) =>
-    parsedRules.some(({ rule }) => !isUnusuallyLong(rule))
+    parsedRules.some(
+      ({ rule }) => !isUnusuallyLong(rule) || rule.weekdays.length === 1
+    )
   );
   const hasDissimilarCandidates =
     readable.length > 1 && (labeled.length > 0 || !hasEqualDuration(readable));
@@ -66,6 +71,15 @@ export function selectSigns(
       hasRestrictions ||
       readable.some(candidate => !selectedSet.has(candidate)),
   };
+}
+
+function isSimilarSweep(
+  candidate: Candidate,
+  sweep: Candidate | undefined
+): boolean {
+  return (
+    !!sweep && isTypicalSweep(candidate) && hasEqualDuration([sweep, candidate])
+  );
 }
 
 function selectLabeled(

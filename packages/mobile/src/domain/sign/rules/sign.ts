@@ -1,4 +1,6 @@
 import type { Phrase } from '../phrases/phrase';
+import { hasKind } from '../tokens/token';
+import { EXEMPTION_SUBJECTS } from '../vocabulary';
 
 /** The phrases of one physical sign. */
 export interface Sign {
@@ -53,4 +55,22 @@ export function isRestriction(sign: Sign): boolean {
 
 export function isRestrictionWithoutSchedule(sign: Sign | undefined): boolean {
   return !!sign && isRestriction(sign) && !hasDaysOrTime(sign);
+}
+
+/** Returns whether a heading or a footer separates the season from the time. */
+export function hasDetachedSeason({ phrases }: Sign): boolean {
+  const indexes = ['season', 'timeRange'].map(kind =>
+    phrases.findIndex(phrase => phrase.kind === kind)
+  );
+  return (
+    !indexes.includes(-1) &&
+    phrases
+      .slice(Math.min(...indexes), Math.max(...indexes))
+      .some(phrase => hasKind(phrase, 'noParking', 'sweeping'))
+  );
+}
+
+/** "PERMITS EXEMPT" may be a note on the sign above it. */
+export function mayBeExemptionNote(sign: Sign | undefined): boolean {
+  return EXEMPTION_SUBJECTS.includes(sign?.phrases[0]?.text ?? '');
 }

@@ -175,6 +175,18 @@ function isContinuation(sign: Sign, previous: Sign): boolean {
   if (isRestriction(sign) || isRestriction(previous) || mayBeTimeLimit) {
     return false;
   }
+  // A second heading keeps its own season: "NO PARKING DEC 1 - APR 1".
+  const isSeasonalBan = (other: Sign): boolean =>
+    hasPhrase(other, 'season') &&
+    !hasDaysOrTime(other) &&
+    !hasPhrase(other, 'sweeping');
+  const signs = [sign, previous];
+  if (
+    signs.every(other => hasPhrase(other, 'noParking', 'parking')) &&
+    signs.some(isSeasonalBan)
+  ) {
+    return false;
+  }
   const repeatsPart = (['noParking', 'sweeping', 'timeRange'] as const).some(
     kind => hasPhrase(sign, kind) && hasPhrase(previous, kind)
   );

@@ -1,8 +1,9 @@
 import { formatWeekOfMonth } from '../../format/formatRule';
+import { EXEMPTION_SUBJECTS } from '../vocabulary';
 import { foldHomoglyphs } from './homoglyphs';
 import { replaceWord } from './matchWords';
 import { isNumeral } from './splitWord';
-import { getValue, hasKind, type Token } from './token';
+import { getValue, hasKind, isPlainWord, type Token } from './token';
 
 /** `getToken` takes an offset from `token`. Earlier tokens are already resolved. */
 type ContextRule = (
@@ -41,7 +42,10 @@ const resolveTruncatedWord: ContextRule = (token, getToken) => {
     );
   const isShortWeekday = (other: Token | undefined): boolean =>
     other?.kind === 'weekday' && !other.text.includes('DAY');
-  const mayBeMon = token.text === 'ON' && isShortWeekday(getNeighbor(1));
+  const mayBeMon =
+    token.text === 'ON' &&
+    isShortWeekday(getNeighbor(1)) &&
+    !hasKind(getToken(-1), 'except', 'negation');
   const mayBeSat = token.text === 'ST' && isShortWeekday(getNeighbor(-1));
   const mayBeFirst =
     token.text === 'ST' && hasKind(getNeighbor(1), 'weekday', 'ordinal');
@@ -141,6 +145,41 @@ const resolveIsolatedDate: ContextRule = (token, getToken) => {
     : { ...token, warnings: [{ kind: 'ambiguousGrouping' }] };
 };
 
+/** NO negates "NO SCHEDULED SWEEPING"; elsewhere its subject is unknown. */
+const resolveNo: ContextRule = (token, getToken) => {
+  if (token.text !== 'NO') {
+    return null;
+  }
+  const negatesSweeping = hasKind(
+    getToken(isPlainWord(getToken(1)) ? 2 : 1),
+    'sweeping'
+  );
+  return { ...token, kind: negatesSweeping ? 'negation' : 'unknown' };
+};
+
+/** "THIS THURSDAY" is one date, not every Thursday. */
+const resolveRelativeDay: ContextRule = (token, getToken) => {
+  const nextToken = getToken(1);
+  return token.text === 'THIS' && nextToken?.kind === 'weekday'
+    ? { ...token, kind: 'unsupported', text: `${token.text} ${nextToken.text}` }
+    : null;
+};
+
+/** "PERMIT HOLDERS NOT EXEMPT" is a note within a sign, not another sign's heading. */
+const resolveExemptionSubject: ContextRule = (token, getToken) => {
+  if (!EXEMPTION_SUBJECTS.includes(token.text)) {
+    return null;
+  }
+  const predicate = [1, 2, 3, 4]
+    .map(getToken)
+    .find(
+      other => !isPlainWord(other) && !hasKind(other, 'restriction', 'parking')
+    );
+  return hasKind(predicate, 'notExempt') || hasKind(getToken(-1), 'including')
+    ? { ...token, kind: 'unknown' }
+    : null;
+};
+
 const CONTEXT_RULES = [
   resolveIsolatedDate,
   resolveMisreadAmpersand,
@@ -152,6 +191,9 @@ const CONTEXT_RULES = [
   resolveStreetName,
   resolveOnly,
   resolveParity,
+  resolveNo,
+  resolveRelativeDay,
+  resolveExemptionSubject,
 ];
 
 /** Reclassifies the tokens whose meaning depends on adjacent ones. */

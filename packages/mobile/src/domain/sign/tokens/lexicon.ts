@@ -120,10 +120,11 @@ function listCandidates(length: number): Candidate[] {
 
 function getEditLimit(length: number, { key, value }: Entry): number {
   const shorterLength = Math.min(length, key.length);
-  // A word that is repaired into a filler would be dropped without a warning.
+  // A word that is repaired into a filler would be dropped without a warning,
+  // and one that is repaired into a negation would invert the schedule.
   if (
     shorterLength < ABBREVIATION_LENGTH ||
-    hasKind(value, 'filler', 'unknown')
+    hasKind(value, 'filler', 'preposition', 'negation', 'unknown')
   ) {
     return 0;
   }
@@ -183,7 +184,7 @@ function listDefinitions(): Definition[] {
       'NOON, 12 NOON',
     ],
     [
-      { kind: 'time', time: { hour: 12, minute: 0, notation: 'AM' } },
+      { kind: 'time', time: { hour: 12, minute: 0, notation: 'midnight' } },
       'MIDNIGHT, 12 MIDNIGHT',
     ],
   ];

@@ -36,7 +36,8 @@ const CLEAN_TIME =
 const CLOCK_24_HOUR_PREFIX = /^(?:0\d|1[3-9]|2[0-4]):|^\d{4}$/;
 const NOTATIONS: [suffix: RegExp, notation: ClockTime['notation']][] = [
   [/N[O0]{2}N|^N$/, 'PM'],
-  [/MID|^MN$|^A/, 'AM'],
+  [/MID|^MN$/, 'midnight'],
+  [/^A/, 'AM'],
   [/^P/, 'PM'],
 ];
 

@@ -49,3 +49,8 @@ export function getValue(
     ? token.value
     : undefined;
 }
+
+/** Returns whether `token` has no meaning for a schedule or a sign's subject. */
+export function isPlainWord(token: Token | undefined): boolean {
+  return hasKind(token, 'unknown', 'filler');
+}

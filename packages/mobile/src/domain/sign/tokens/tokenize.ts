@@ -1,4 +1,5 @@
 import { applyContext } from './applyContext';
+import { joinExceptions } from './joinExceptions';
 import { matchWords } from './matchWords';
 import { normalizeText } from './normalizeText';
 import { NUMBER_PATTERNS } from './numberPatterns';
@@ -54,7 +55,7 @@ export function tokenize(texts: string[], firstLineIndex = 0): Token[] {
         createWordToken(word, getLineIndexes(match))
       )
   );
-  return applyContext(matchWords(tokens));
+  return joinExceptions(applyContext(matchWords(tokens)));
 }
 
 function createWordToken(text: string, lineIndexes: number[]): Token {

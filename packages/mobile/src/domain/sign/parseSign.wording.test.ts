@@ -284,6 +284,7 @@ describe('several rules on one sign', () => {
     'MON 8-10AM | THU 1-3PM 2ND & 4TH WEEK',
     'MON 8-10AM | THU 1-3PM APR-NOV',
     'MON 8-10AM | THU 1-3PM EXCEPT JULY',
+    '8-10AM | EVERY MON | 1ST THU APR-NOV',
     '8-10AM | 2ND MONDAY | THURSDAYS',
   ])('warns that the weeks or season of %s may govern one day', text => {
     expect(getWarningKinds(readSign(text))).toContain('ambiguousGrouping');

@@ -64,7 +64,7 @@ export function applyModifiers(
         isGuess ||=
           narrowsRule(modifier) &&
           (mayBeStreetName(modifier, phrases) ||
-            hasSeparateTimes(governedRules));
+            mayGovernOneRule(governedRules, phrases[getIndex(modifier) - 1]));
       }
       if (isGuess) {
         parsedRule.warnings.push({ kind: 'ambiguousGrouping' });
@@ -118,12 +118,21 @@ function narrowsRule(modifier: Modifier): boolean {
   }
 }
 
-/** In "MON 8-10AM / THU 1-3PM APR-NOV", the season may be Thursday's alone. */
-function hasSeparateTimes(parsedRules: ParsedRule[]): boolean {
+/**
+ * The season may be Thursday's alone in "MON 8-10AM / THU 1-3PM APR-NOV" and in
+ * "8-10AM / MON / 1ST THU APR-NOV". `previousPhrase` precedes the modifier.
+ */
+function mayGovernOneRule(
+  parsedRules: ParsedRule[],
+  previousPhrase: Phrase | undefined
+): boolean {
   const times = parsedRules.flatMap(({ phrases }) =>
     filterPhrases(phrases, 'timeRange')
   );
-  return new Set(times).size > 1;
+  return (
+    new Set(times).size > 1 ||
+    (parsedRules.length > 1 && previousPhrase?.kind === 'days')
+  );
 }
 
 /** "3RD" or "1ST & 3RD" apart from the weekdays may name streets. */

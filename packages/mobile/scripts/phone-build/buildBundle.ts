@@ -32,6 +32,8 @@ export function buildBundle(platform: Platform): Bundle {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=true',
+    // As in the native builds: cached modules can predate babel.config.js.
+    '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);

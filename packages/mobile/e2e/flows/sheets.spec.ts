@@ -3,7 +3,11 @@ import { openAlertSettings } from '../support/alertSteps';
 import type { Device } from '../support/Device';
 import { test } from '../support/fixtures';
 import { dragVertically, scrollWheel } from '../support/gestures';
-import { openRuleEditor, openSampleLocation } from '../support/locationSteps';
+import {
+  openRuleEditor,
+  openReparkingSheet,
+  openSampleLocation,
+} from '../support/locationSteps';
 import { setPhoneSize, SMALL_PHONE } from '../support/phoneSizes';
 
 const LOCATION_DETAIL = {
@@ -25,10 +29,7 @@ const MODAL_SHEETS = [
   {
     title: 'Where did you park?',
     lastText: 'Not now',
-    async openSheet(device: Device) {
-      await openSampleLocation(device);
-      await device.pressButton('I’ve moved my car');
-    },
+    openSheet: openReparkingSheet,
   },
   {
     title: 'Privacy',

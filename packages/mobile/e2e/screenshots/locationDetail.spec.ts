@@ -1,7 +1,11 @@
 import { createAccount, signIn, syncDevice } from '../support/accountSteps';
 import { openAlertSettings } from '../support/alertSteps';
 import { test } from '../support/fixtures';
-import { openLocation, openSampleLocation } from '../support/locationSteps';
+import {
+  openLocation,
+  openReparkingSheet,
+  openSampleLocation,
+} from '../support/locationSteps';
 import { captureState, captureStates } from './captureStates';
 
 captureStates('location-detail', {
@@ -60,11 +64,7 @@ captureStates('location-detail', {
   },
   reparking: {
     text: 'Where did you park?',
-    async setUp(device) {
-      await openSampleLocation(device);
-      await device.panel.setPermission('Location', 'Allowed');
-      await device.pressButton('I’ve moved my car');
-    },
+    setUp: openReparkingSheet,
   },
   'delete-confirmation': {
     text: 'Delete Home?',

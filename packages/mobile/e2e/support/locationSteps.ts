@@ -65,3 +65,11 @@ export async function scanSignWithLookup(device: Device) {
   await scanSign(device);
   await device.pressButton('Yes, fill them in');
 }
+
+/** Opens "Where did you park?" with the distance to each sample location. */
+export async function openReparkingSheet(device: Device) {
+  await openSampleLocation(device);
+  await device.panel.setPermission('Location', 'Allowed');
+  await device.pressButton('I’ve moved my car');
+  await expect(device.getByText(/\smi$/)).toBeVisible();
+}

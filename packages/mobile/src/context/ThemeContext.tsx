@@ -4,7 +4,7 @@ import {
   type ReactNode,
   use,
 } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { useStoreState } from '../hooks/useStoreState';
 import { type Colors, darkColors, lightColors } from '../theme/colors';
 
@@ -25,7 +25,6 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
     (appearance === 'system' ? systemScheme : appearance) === 'dark';
   return (
     <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
     </ThemeContext>
   );

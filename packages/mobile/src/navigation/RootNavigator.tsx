@@ -12,6 +12,7 @@ import { EditLocationScreen } from '../screens/review/EditLocationScreen';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
 import type { StackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useStatusBarStyle } from './useStatusBarStyle';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -21,6 +22,7 @@ export function RootNavigator({
   onReady?: () => void;
 }): ReactNode {
   const { colors, colorScheme } = useTheme();
+  const statusBarStyle = useStatusBarStyle();
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = {
     ...baseTheme,
@@ -32,7 +34,7 @@ export function RootNavigator({
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen name="EditLocation" component={EditLocationScreen} />
@@ -40,7 +42,12 @@ export function RootNavigator({
         <Stack.Screen
           name="Photo"
           component={PhotoScreen}
-          options={{ animation: 'fade' }}
+          options={{
+            animation: 'fade',
+            // It would compete with panning a zoomed photo.
+            fullScreenGestureEnabled: false,
+            statusBarStyle: 'light',
+          }}
         />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { useAdapters } from '../../context/DependencyContext';
@@ -18,7 +18,6 @@ export function PhotoScreen({
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { backgroundColor: colors.cameraBackground }]}>
-      <StatusBar barStyle="light-content" />
       <ZoomableImage
         uri={photoStorage.resolveUri(route.params.photoPath)}
         label="Photo of the sign"

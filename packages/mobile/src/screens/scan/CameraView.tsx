@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useRef, useState } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type {
@@ -70,7 +70,6 @@ export function CameraView({
         collapsable={false}
         style={[styles.screen, { backgroundColor: colors.cameraBackground }]}
       >
-        {isFocused && <StatusBar barStyle="light-content" />}
         <View style={StyleSheet.absoluteFill}>
           <CameraPreview
             ref={cameraRef}

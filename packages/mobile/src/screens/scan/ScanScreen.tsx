@@ -1,13 +1,11 @@
-import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { showErrorToast } from '../../components/toast/showToast';
 import { useAdapters } from '../../context/DependencyContext';
-import { useTheme } from '../../context/ThemeContext';
 import { usePermissionStatus } from '../../hooks/usePermissionStatus';
 import type { ReviewSource, TabScreenProps } from '../../navigation/routes';
-import { useTabBarOptions } from '../../navigation/useTabBarOptions';
-import { darkColors } from '../../theme/colors';
 import { CameraOffView } from './CameraOffView';
 import { CameraView } from './CameraView';
+import { useCameraBars } from './useCameraBars';
 
 export function ScanScreen({
   navigation,
@@ -18,13 +16,7 @@ export function ScanScreen({
   const [isCameraUnavailable, setIsCameraUnavailable] = useState(false);
   const previousLocationId = route.params?.previousLocationId;
   const isCameraShown = permission === 'granted' && !isCameraUnavailable;
-  const { colors } = useTheme();
-  const tabBarOptions = useTabBarOptions(isCameraShown ? darkColors : colors);
-
-  useLayoutEffect(
-    () => navigation.setOptions(tabBarOptions),
-    [navigation, tabBarOptions]
-  );
+  useCameraBars(navigation, isCameraShown);
 
   // Re-parking continues through Review and Retake, but ends on another tab.
   useEffect(

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ProgressRing } from '../../components/countdown/ProgressRing';
 import { useTheme } from '../../context/ThemeContext';
@@ -14,7 +14,6 @@ export function LaunchScreen(): ReactNode {
       aria-label="Opening CurbClock"
       style={[styles.screen, { backgroundColor: colors.primary }]}
     >
-      <StatusBar barStyle="light-content" />
       <ProgressRing fraction={0.75} color="onFill" trackColor="onFillTrack">
         <AppText variant="title" color="onFill" allowFontScaling={false}>
           P

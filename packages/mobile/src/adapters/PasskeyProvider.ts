@@ -9,7 +9,7 @@ export type PasskeyOptions = PasskeyOptionsResponse['options'];
 export type PasskeyCredential = PasskeyVerifyRequest['credential'];
 
 export type PasskeyErrorReason =
-  'cancelled' | 'noPasskey' | 'timeout' | 'failed';
+  'canceled' | 'noPasskey' | 'timeout' | 'failed';
 
 export class PasskeyError extends Error {
   constructor(

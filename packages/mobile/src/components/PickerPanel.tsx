@@ -9,9 +9,7 @@ interface PickerPanelProps {
   mode: 'time' | 'date';
   label: string;
   value: string;
-  /** The inline picker moved; the driver has not confirmed yet. */
   onChange: (value: string) => void;
-  onConfirm: (value: string) => void;
   onClose: () => void;
 }
 
@@ -24,7 +22,6 @@ export function PickerPanel({
   label,
   value,
   onChange,
-  onConfirm,
   onClose,
 }: PickerPanelProps): ReactNode {
   const { DateTimePicker } = useAdapters();
@@ -37,7 +34,7 @@ export function PickerPanel({
       value={value}
       accessibilityLabel={label}
       colorScheme={colorScheme}
-      onChange={isDialog ? onConfirm : onChange}
+      onChange={onChange}
       onClose={onClose}
     />
   );
@@ -50,7 +47,7 @@ export function PickerPanel({
       <TextButton
         label={`Use this ${mode}`}
         onPress={() => {
-          onConfirm(value);
+          onChange(value);
           onClose();
         }}
       />

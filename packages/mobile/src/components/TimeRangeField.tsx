@@ -61,7 +61,6 @@ export function TimeRangeField({ start, end }: TimeRangeFieldProps): ReactNode {
           label={activeField.label}
           value={activeField.value ?? activeField.defaultValue ?? '08:00'}
           onChange={activeField.onChange}
-          onConfirm={activeField.onChange}
           onClose={() => setActiveLabel(null)}
         />
       )}

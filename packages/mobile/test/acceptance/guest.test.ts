@@ -59,6 +59,8 @@ describe('with that sign saved on Wednesday 2026-05-13 at 12:00', () => {
   });
 
   test('check 4: Parked here leaves alerts pending at 20:00 and 07:00', async () => {
+    await pressControl('radio', 'Not parked here');
+
     await pressControl('radio', 'Parked here');
 
     expect(listPendingAlertTimes(device)).toEqual([

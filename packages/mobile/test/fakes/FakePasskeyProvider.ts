@@ -14,7 +14,7 @@ export interface FakeKeychain {
 /** `new FakePasskeyProvider(other.keychain)` shares the passkey of `other`. */
 export class FakePasskeyProvider implements PasskeyProvider {
   isDeviceSupported = true;
-  /** While set, each ceremony rejects with it, such as `cancelled`. */
+  /** While set, each ceremony rejects with it, such as `canceled`. */
   failureReason: PasskeyErrorReason | null = null;
 
   constructor(readonly keychain: FakeKeychain = { credentialId: null }) {}

@@ -14,7 +14,7 @@ import {
   renderApp,
   setLocalTime,
 } from '../app';
-import { buildLocation } from '../builders';
+import { buildLocation, buildRule } from '../builders';
 
 const FIRST_SWEEP_ALERTS = ['2026-05-13 20:00', '2026-05-14 07:00'];
 
@@ -98,6 +98,27 @@ describe('parking', () => {
 
     expect(screen.getByText('Moved for Thu, May 28?')).toBeVisible();
     expect(listPendingAlertTimes(device)).toContain('2026-05-28 07:00');
+  });
+
+  test('a move just after a daily sweep waits for a confirmation of its date', async () => {
+    const rules = [buildRule({ weekdays: [4, 5], weeksOfMonth: [] })];
+    await launchLocationDetail({ rules }, '2026-05-14 10:01');
+
+    await pressButton('I’ve moved my car');
+
+    expect(screen.getByText('Moved for Fri, May 15?')).toBeVisible();
+  });
+
+  test('the time to park again is after every overlapping sweep', async () => {
+    await launchLocationDetail({
+      rules: [buildRule(), buildRule({ startTime: '09:00', endTime: '12:00' })],
+    });
+
+    await moveCar();
+
+    expect(
+      screen.getByText('Park here again tomorrow after 12:00 PM')
+    ).toBeVisible();
   });
 
   test('a confirmed early move cancels that sweep’s alerts', async () => {

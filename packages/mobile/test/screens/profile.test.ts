@@ -103,7 +103,7 @@ describe('a sign-in that does not complete', () => {
 
   test('shows no error if the driver canceled it', async () => {
     const device = await launchApp({ locations: [buildLocation()] });
-    device.passkeyProvider.failureReason = 'cancelled';
+    device.passkeyProvider.failureReason = 'canceled';
 
     await signIn();
 

@@ -6,6 +6,7 @@ import {
   launchApp,
   LOOKUP_ALLOWED,
   pressButton,
+  pressControl,
   readStoredLocations,
   runDeviceEvent,
   saveLocation,
@@ -93,6 +94,22 @@ describe('a typed address', () => {
     expect(await saveAndReadLocation(device)).toMatchObject({
       street: '12 Oak St',
       city: null,
+    });
+  });
+
+  test('far from the device can drop the pin and take another time zone', async () => {
+    const device = await launchApp();
+    await scanSign(device);
+    await pressButton(/^Add the street/);
+    await enterText('Street address', '200 W 86th St');
+
+    await pressControl('switch', /^Keep the map pin/);
+    await pressButton(/^Time zone/);
+    await pressControl('radio', 'Eastern');
+
+    expect(await saveAndReadLocation(device)).toMatchObject({
+      lat: null,
+      timezone: 'America/New_York',
     });
   });
 

@@ -122,30 +122,39 @@ test('an end at midnight needs no confirmation', async () => {
   expect(getButton('Save spot')).toBeEnabled();
 });
 
-test('the dates of a dated sign can be added and removed', async () => {
-  await scanSign(device, 'STREET CLEANING 5/20 & 5/21 9AM-2PM');
-  await pressButton(/^Wed May 20 & Thu May 21/);
+describe('in the editor of a dated sign', () => {
+  beforeEach(async () => {
+    await scanSign(device, 'STREET CLEANING 5/20 & 5/21 9AM-2PM');
+    await pressButton(/^Wed May 20 & Thu May 21/);
+  });
 
-  await pressButton('Remove Wed, May 20, 2026');
-  await pressButton('Add a date');
-  await enterText('Sweep date', '2026-06-03');
-  await pressButton('Use this date');
-  await pressButton('Done');
+  test('a date can be removed', async () => {
+    await pressButton('Remove Wed, May 20, 2026');
+    await pressButton('Done');
 
-  expect(await saveAndReadRules()).toMatchObject([
-    { weekdays: [], sweepDates: ['2026-05-21', '2026-06-03'] },
-  ]);
-});
+    expect(await saveAndReadRules()).toMatchObject([
+      { sweepDates: ['2026-05-21'] },
+    ]);
+  });
 
-test('switching a dated rule to weekdays drops its dates', async () => {
-  await scanSign(device, 'STREET CLEANING 5/20 9AM-2PM');
-  await pressButton(/^Wed May 20/);
+  test('the last date picked is added, even with the picker still open', async () => {
+    await pressButton('Add a date');
+    await enterText('Sweep date', '2026-06-02');
+    await enterText('Sweep date', '2026-06-03');
+    await pressButton('Done');
 
-  await pressButton('Use weekdays');
-  await pressControl('checkbox', 'Friday');
-  await pressButton('Done');
+    expect(await saveAndReadRules()).toMatchObject([
+      { sweepDates: ['2026-05-20', '2026-05-21', '2026-06-03'] },
+    ]);
+  });
 
-  expect(await saveAndReadRules()).toMatchObject([
-    { weekdays: [5], sweepDates: [] },
-  ]);
+  test('switching to weekdays drops the dates', async () => {
+    await pressButton('Use weekdays');
+    await pressControl('checkbox', 'Friday');
+    await pressButton('Done');
+
+    expect(await saveAndReadRules()).toMatchObject([
+      { weekdays: [5], sweepDates: [] },
+    ]);
+  });
 });

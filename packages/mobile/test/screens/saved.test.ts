@@ -51,6 +51,12 @@ test.each([
   }
 );
 
+test('a parked location whose dates have passed shows no bell', async () => {
+  await launchApp({ locations: [{ ...EXPIRED, parkedHere: true }] });
+
+  expect(getButton(/^Expired\. /)).toHaveAccessibleName(/Alerts off$/);
+});
+
 describe('search', () => {
   beforeEach(() => launchApp({ locations: [HOME, WORK] }));
 

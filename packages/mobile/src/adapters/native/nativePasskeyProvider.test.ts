@@ -33,7 +33,7 @@ describe.each([
   });
 
   test.each([
-    [{ error: 'UserCancelled' }, 'cancelled'],
+    [{ error: 'UserCancelled' }, 'canceled'],
     [{ error: 'NoCredentials' }, 'noPasskey'],
     [{ error: 'TimedOut' }, 'timeout'],
     [{ error: 'BadConfiguration' }, 'failed'],

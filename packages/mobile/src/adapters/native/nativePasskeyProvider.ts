@@ -38,7 +38,7 @@ async function awaitCredential(
 function getErrorReason(error: unknown): PasskeyErrorReason {
   switch (rejectionSchema.safeParse(error).data?.error) {
     case 'UserCancelled':
-      return 'cancelled';
+      return 'canceled';
     case 'NoCredentials':
       return 'noPasskey';
     case 'TimedOut':

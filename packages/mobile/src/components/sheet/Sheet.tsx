@@ -21,6 +21,8 @@ import { useSheetRegistration } from './SheetProvider';
 interface SheetProps {
   title?: string;
   headerAction?: ReactNode;
+  /** Only the handle drags the sheet, because a picker's wheel also moves vertically. */
+  hasPicker?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -32,6 +34,7 @@ interface SheetProps {
 export function Sheet({
   title,
   headerAction,
+  hasPicker = false,
   onClose,
   children,
 }: SheetProps): ReactNode {
@@ -57,6 +60,7 @@ export function Sheet({
         <BottomSheet
           {...SHEET_APPEARANCE_PROPS}
           backdropComponent={SheetBackdrop}
+          enableContentPanningGesture={!hasPicker}
           enablePanDownToClose
           maxDynamicContentSize={height - insets.top - spacing.md}
           onClose={onClose}

@@ -11,7 +11,7 @@ export const scheduledAlertSchema = z.object({
   occurrenceStart: timestampSchema,
   fireAt: timestampSchema,
   notificationId: z.string(),
-  /** A cancelled alert is removed, so it has no status. */
+  /** A canceled alert is removed, so it has no status. */
   status: z.enum(['scheduled', 'delivered']),
 });
 

@@ -31,7 +31,7 @@ export function buildCalendar(
   if (occurrences.length === 0) {
     return null;
   }
-  const ruleLines = location.rules.map(formatRule);
+  const ruleLines = location.rules.map(rule => formatRule(rule));
   return createCalendar({
     prodId: { company: 'CurbClock', product: 'CurbClock' },
     events: occurrences.map(occurrence => ({

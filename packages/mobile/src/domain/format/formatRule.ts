@@ -14,8 +14,8 @@ export const SIDE_LABELS: Record<StreetSide, string> = {
 };
 
 /** Returns "2nd & 4th Thu, 8:00–10:00 AM". */
-export function formatRule(rule: SweepRule): string {
-  return `${formatRuleDays(rule)}, ${formatTimeRange(rule.startTime, rule.endTime)}`;
+export function formatRule(rule: SweepRule, separator = ', '): string {
+  return `${formatRuleDays(rule)}${separator}${formatTimeRange(rule.startTime, rule.endTime)}`;
 }
 
 /** Returns "Apr–Nov · Even side · Except holidays". */

@@ -30,7 +30,7 @@ export function describeWarning(warning: WarningCause): string {
     case 'ambiguousSign':
       return 'We aren’t sure that this is the sweeping sign.';
     case 'ambiguousGrouping':
-      return 'We had to guess which days go with which times.';
+      return 'We had to guess which parts of the sign go together.';
     case 'missingDays':
       return 'We found a time but not its days.';
     case 'missingTime':

@@ -8,7 +8,7 @@ import { formatList } from '../../domain/format/formatList';
 import { formatTimeRange } from '../../domain/format/formatRule';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useStoreState } from '../../hooks/useStoreState';
-import { formatLeadTime } from './formatLeadTime';
+import { formatLeadTimeLabel } from './formatLeadTimeLabel';
 
 export function AlertSettingsRow({
   onPress,
@@ -35,7 +35,9 @@ function describeSettings({
   quietEnd,
   sound,
 }: AlertSettings): string[] {
-  const leadTimes = [...leadMinutes].sort((a, b) => b - a).map(formatLeadTime);
+  const leadTimes = [...leadMinutes]
+    .sort((a, b) => b - a)
+    .map(formatLeadTimeLabel);
   const parts = [`${formatList(leadTimes, 'and')} before`];
   if (quietStart && quietEnd) {
     parts.push(

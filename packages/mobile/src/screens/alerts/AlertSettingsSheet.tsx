@@ -46,6 +46,7 @@ export function AlertSettingsSheet({
   return (
     <Sheet
       title="Alert settings"
+      hasPicker
       headerAction={<TextButton label="Done" onPress={onClose} />}
       onClose={onClose}
     >

@@ -9,7 +9,7 @@ import { useServices } from '../../context/DependencyContext';
 import { LEAD_MINUTES_OPTIONS } from '../../domain/alerts/alertSettings';
 import { formatDuration } from '../../domain/format/formatCountdown';
 import { MINUTE_MS } from '../../domain/time';
-import { formatLeadTime } from './formatLeadTime';
+import { formatLeadTimeLabel } from './formatLeadTimeLabel';
 
 export function LeadTimeOptions({
   leadMinutes,
@@ -34,7 +34,7 @@ export function LeadTimeOptions({
           <Option
             key={minutes}
             role="checkbox"
-            label={formatLeadTime(minutes)}
+            label={formatLeadTimeLabel(minutes)}
             accessibilityLabel={`${formatDuration(minutes * MINUTE_MS)} before`}
             icon={isSelected ? Check : undefined}
             isSelected={isSelected}

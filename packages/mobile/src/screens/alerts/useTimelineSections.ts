@@ -10,6 +10,7 @@ import {
 import { useRenderAt } from '../../hooks/useRenderAt';
 import { useStoreState } from '../../hooks/useStoreState';
 import { useTimeContext } from '../../hooks/useTimeContext';
+import { getCurrentAlerts } from '../../services/alerts/alertState';
 
 interface TimelineSection {
   title: string;
@@ -25,10 +26,7 @@ const DAY_NAMES = new Map([
 /** Groups alerts by the device's days: upcoming ones first, then the latest delivered. */
 export function useTimelineSections(): TimelineSection[] {
   const storedAlerts = useStoreState(state => state.scheduledAlerts);
-  const unsavedAlerts = useStore(
-    useServices().alerts.state,
-    state => state.unsavedAlerts
-  );
+  const alertState = useStore(useServices().alerts.state);
   const context = useTimeContext();
   useRenderAt(
     moment
@@ -38,7 +36,7 @@ export function useTimelineSections(): TimelineSection[] {
       .valueOf()
   );
 
-  const alerts = (unsavedAlerts ?? storedAlerts).filter(
+  const alerts = getCurrentAlerts(alertState, storedAlerts).filter(
     ({ kind }) => kind === 'sweep'
   );
   const sections: TimelineSection[] = [];

@@ -7,6 +7,7 @@ import {
   formatInZone,
   type TimeContext,
 } from '../../domain/format/formatTime';
+import { getSweepingEnd } from '../../domain/schedule/adjacentSweeps';
 import type { LocationStatus } from '../../domain/schedule/status';
 import type { AlertCoverage } from '../../services/alerts/alertCoverage';
 
@@ -26,12 +27,13 @@ export function describeStatus(
       detail: 'Check the sign for a new schedule',
     };
   }
-  const endTime = formatClockTime(occurrence.end, context);
+  const sweepingEnd = getSweepingEnd(location, occurrence);
+  const endTime = formatClockTime(sweepingEnd, context);
   switch (status) {
     case 'moved':
       return {
         headline: 'You’re all set',
-        detail: `Park here again ${formatDayPhrase(occurrence.end, context)} after ${endTime}`,
+        detail: `Park here again ${formatDayPhrase(sweepingEnd, context)} after ${endTime}`,
       };
     case 'sweeping':
       return {

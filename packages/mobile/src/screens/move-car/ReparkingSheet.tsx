@@ -35,7 +35,7 @@ export function ReparkingSheet({
     });
   }
 
-  async function parkAt(destination: Location): Promise<void> {
+  async function parkAtLocation(destination: Location): Promise<void> {
     onClose();
     navigation.popTo('Tabs', { screen: 'Saved' });
     await transferParking(location, destination);
@@ -59,7 +59,7 @@ export function ReparkingSheet({
       <Button label="Scan the new sign" icon={ScanLine} onPress={openScan} />
       <ParkingCandidateList
         excludedLocationId={location.id}
-        onSelect={destination => void parkAt(destination)}
+        onSelect={destination => void parkAtLocation(destination)}
       />
       <TextButton
         label="Not now"

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { showWriteErrorToast } from '../../components/toast/showToast';
-import { useServices } from '../../context/DependencyContext';
+import { useAdapters, useServices } from '../../context/DependencyContext';
 import type { Location } from '../../domain/location';
+import { hasSweepEndedRecently } from '../../domain/schedule/adjacentSweeps';
 import type { LocationStatus } from '../../domain/schedule/status';
 
 export interface CarMove {
@@ -19,6 +20,7 @@ export interface MoveCarFlow {
 /** The steps after "I've moved my car". Render them with `MoveCarSheets`. */
 export function useMoveCarFlow(): MoveCarFlow {
   const { locations } = useServices();
+  const { clock } = useAdapters();
   const [step, setStep] = useState<MoveCarFlow['step']>(null);
 
   function completeMove(move: CarMove): void {
@@ -36,7 +38,10 @@ export function useMoveCarFlow(): MoveCarFlow {
     }
     const move = { location, occurrenceStart: occurrence.start };
     // Without this, a tap just after one sweep ends would silence the next.
-    if (status === 'clear') {
+    const isEarly =
+      status === 'clear' ||
+      (status === 'soon' && hasSweepEndedRecently(location, clock.getNow()));
+    if (isEarly) {
       setStep({ name: 'confirmEarlyMove', move });
     } else {
       completeMove(move);

@@ -13,6 +13,7 @@ import { TextButton } from '../../components/TextButton';
 import { useAdapters, useServices } from '../../context/DependencyContext';
 import { formatDuration } from '../../domain/format/formatCountdown';
 import { formatCount } from '../../domain/format/formatList';
+import { MAX_LOCATION_COUNT } from '../../domain/limits';
 import { MINUTE_MS } from '../../domain/time';
 import { useRenderEachMinute } from '../../hooks/useRenderEachMinute';
 import { useStoreState } from '../../hooks/useStoreState';
@@ -95,7 +96,7 @@ function findSyncWarning({ status, rejectedCount }: SyncState): string | null {
     return 'Couldn’t sync. Your changes are safe on this phone, and we’ll keep trying.';
   }
   return rejectedCount > 0
-    ? `${formatCount(rejectedCount, 'spot')} couldn’t be backed up. Your account may be full.`
+    ? `${formatCount(rejectedCount, 'spot')} couldn’t be backed up. An account holds up to ${MAX_LOCATION_COUNT.toLocaleString('en-US')}.`
     : null;
 }
 

@@ -30,7 +30,11 @@ export function DeleteDataSheet({
         : account.deleteLocalData(),
     onSuccess: () => {
       onClose();
-      showSuccessToast('Your data was deleted.');
+      showSuccessToast(
+        wasSignedIn
+          ? 'Your data was deleted.'
+          : 'Your data was erased from this phone.'
+      );
     },
     onError: () => {
       if (wasSignedIn && store.getState().account?.isSessionExpired) {
@@ -72,11 +76,11 @@ export function DeleteDataSheet({
 }
 
 function describeDeletion({ account, locations }: StoreState): string {
-  const spots = formatCount(locations.length, 'spot');
+  const locationCountText = formatCount(locations.length, 'spot');
   if (account?.signedIn) {
-    return `Your account, its ${spots} and all photos are removed from our server for good, and you’re signed out.`;
+    return `Your account, its ${locationCountText} and all photos are removed from our server for good, and you’re signed out.`;
   }
-  const localMessage = `Your ${spots}, photos and alerts are erased from this phone for good.`;
+  const localMessage = `Your ${locationCountText}, photos and alerts are erased from this phone for good.`;
   return account
     ? `${localMessage} To delete your account too, sign in first.`
     : localMessage;

@@ -20,6 +20,7 @@ import { SignInErrorBanner } from './SignInErrorBanner';
 export function GuestCard(): ReactNode {
   const { account } = useServices();
   const locationCount = useStoreState(state => state.locations.length);
+  const hasAccount = useStoreState(state => state.account !== null);
   const signIn = useMutation({
     mutationFn: (ceremony: Ceremony) => account.signIn(ceremony),
   });
@@ -34,7 +35,11 @@ export function GuestCard(): ReactNode {
       <Card style={styles.card}>
         <ListRow
           title="Guest"
-          subtitle={describeGuestData(locationCount)}
+          subtitle={
+            hasAccount
+              ? 'Signed out. Your account keeps its backup.'
+              : describeGuestData(locationCount)
+          }
           leading={<IconBadge icon={UserRound} shape="circle" />}
         />
         {account.isPasskeySupported() && (

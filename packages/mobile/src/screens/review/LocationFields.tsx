@@ -21,11 +21,7 @@ export function LocationFields({
   return (
     <>
       <RulesSection locationDraft={draft} warnings={warnings} />
-      <AddressSection
-        draftAddress={draft.draftAddress}
-        draftPosition={draft.draftPosition}
-        isInitiallyExpanded={isAddressExpanded}
-      />
+      <AddressSection draft={draft} isInitiallyExpanded={isAddressExpanded} />
       <Section title="Nickname">
         <TextField
           aria-label="Nickname"

@@ -11,6 +11,7 @@ import { TextButton } from '../../components/TextButton';
 import { useTheme } from '../../context/ThemeContext';
 import { useStackNavigation } from '../../navigation/routes';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 export interface ReviewHeader {
   title: string;
@@ -32,6 +33,7 @@ export function ReviewLayout({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useStackNavigation();
+  const { scrollViewRef, contentRef } = useScrollToFocusedInput();
   const [isScrolled, setIsScrolled] = useState(false);
   return (
     <KeyboardAvoidingView
@@ -63,12 +65,14 @@ export function ReviewLayout({
         <View style={styles.headerSide} />
       </View>
       <ScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         scrollEventThrottle={16}
-        contentContainerStyle={styles.content}
       >
-        {children}
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {children}
+        </View>
       </ScrollView>
       {footer ? (
         <View

@@ -15,7 +15,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import { radii, spacing } from '../../theme/tokens';
 import { describeMissingAlert } from '../shared/missingAlertText';
 
-export const CONFIRMATION_DURATION_MS = 1_600;
+const CONFIRMATION_DURATION_MS = 1_600;
 
 interface SaveConfirmationProps {
   locationId: string;

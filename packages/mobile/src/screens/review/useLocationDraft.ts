@@ -27,6 +27,8 @@ export interface LocationDraft {
   setNickname: (nickname: string) => void;
   ruleDrafts: RuleDraft[];
   setRuleDrafts: Dispatch<SetStateAction<RuleDraft[]>>;
+  setHasPin: (hasPin: boolean) => void;
+  setTimezone: (timezone: string) => void;
   draftAddress: DraftAddress;
   draftPosition: DraftPosition;
 }
@@ -48,6 +50,8 @@ export function useLocationDraft({
   );
   const [ruleDrafts, setRuleDrafts] = useState(initialRuleDrafts);
   const [typedNickname, setNickname] = useState<string | null>(null);
+  const [hasPin, setHasPin] = useState(true);
+  const [chosenTimezone, setTimezone] = useState<string | null>(null);
   const draftAddress = useDraftAddress(position, isNew ? null : baseLocation);
   const areRulesEdited = ruleDrafts !== initialRuleDrafts;
 
@@ -62,17 +66,28 @@ export function useLocationDraft({
     Object.assign(changes, draftAddress.address);
     changes.addressStatus = draftAddress.addressStatus;
   }
-  if (position && !getPosition(baseLocation)) {
+  if (!hasPin) {
+    changes.lat = null;
+    changes.lon = null;
+  } else if (position && !getPosition(baseLocation)) {
     changes.lat = position.lat;
     changes.lon = position.lon;
     changes.timezone = resolveTimezone(position, baseLocation.timezone);
+  }
+  if (chosenTimezone !== null) {
+    changes.timezone = chosenTimezone;
   }
 
   const location = { ...baseLocation, ...changes };
   return {
     location,
     changes,
-    isEdited: typedNickname !== null || areRulesEdited || draftAddress.isTyped,
+    isEdited:
+      typedNickname !== null ||
+      areRulesEdited ||
+      draftAddress.isTyped ||
+      !hasPin ||
+      chosenTimezone !== null,
     validationMessage: findValidationMessage(
       location,
       ruleDrafts,
@@ -82,6 +97,8 @@ export function useLocationDraft({
     setNickname,
     ruleDrafts,
     setRuleDrafts,
+    setHasPin,
+    setTimezone,
     draftAddress,
     draftPosition,
   };
@@ -96,13 +113,13 @@ function createRuleDrafts({ rules }: Location, isNew: boolean): RuleDraft[] {
 function findValidationMessage(
   location: Location,
   ruleDrafts: RuleDraft[],
-  { position, isLocating }: DraftPosition
+  { isLocating }: DraftPosition
 ): string | null {
   const ruleError = ruleDrafts.map(findRuleError).find(Boolean);
   if (ruleError) {
     return RULE_ERROR_MESSAGES[ruleError];
   }
-  if (!position && !location.street) {
+  if (!getPosition(location) && !location.street) {
     return isLocating
       ? 'Waiting for your location…'
       : 'Enter the street address to save';

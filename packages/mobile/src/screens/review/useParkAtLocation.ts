@@ -1,7 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useAdapters, useServices } from '../../context/DependencyContext';
+import { useServices } from '../../context/DependencyContext';
 import type { Location } from '../../domain/location';
-import { getLocationStatus } from '../../domain/schedule/status';
 import { useTransferParking } from '../shared/useTransferParking';
 
 /** Parks at a location, saving it first if it is new, and then schedules its alerts. */
@@ -9,7 +8,6 @@ export function useParkAtLocation(
   previousLocationId: string | undefined
 ): UseMutationResult<Location, Error, Location> {
   const { alerts, locations, store } = useServices();
-  const { clock } = useAdapters();
   const transferParking = useTransferParking();
 
   return useMutation({
@@ -21,11 +19,8 @@ export function useParkAtLocation(
       const previous = store
         .getState()
         .locations.find(({ id }) => id === previousLocationId);
-      // Unless it is still Moved, the driver may have parked there again since.
-      if (
-        previous &&
-        getLocationStatus(previous, clock.getNow()).status === 'moved'
-      ) {
+      // Without a move on record, the driver has parked there again since.
+      if (previous?.movedForOccurrence) {
         await transferParking(previous, location);
       }
       await alerts.requestPermission();

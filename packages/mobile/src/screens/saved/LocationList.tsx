@@ -10,6 +10,7 @@ import { spacing } from '../../theme/tokens';
 import { ExactAlarmBanner } from '../shared/ExactAlarmBanner';
 import { MissingAlertBanner } from '../shared/MissingAlertBanner';
 import { SessionExpiredBanner } from '../shared/SessionExpiredBanner';
+import { AlertsDisabledBanner } from './AlertsDisabledBanner';
 import { LocationRow } from './LocationRow';
 import { ParkingSummary } from './ParkingSummary';
 import { SearchField } from './SearchField';
@@ -28,6 +29,7 @@ export function LocationList({
     <>
       <View style={styles.summary}>
         <UnreadableDataBanner />
+        <AlertsDisabledBanner />
         <ParkingSummary statuses={statuses} />
         <MissingAlertBanner statuses={statuses} />
         <ExactAlarmBanner />

@@ -8,6 +8,7 @@ import { CountdownText } from '../../components/countdown/CountdownText';
 import { IconLabel } from '../../components/IconLabel';
 import { STATUS_CHIPS, StatusChip } from '../../components/StatusChip';
 import { Touchable } from '../../components/Touchable';
+import { hasAlertsEnabled } from '../../domain/alerts/alertOccurrences';
 import { formatShortAddress } from '../../domain/format/formatAddress';
 import { formatDayAndTime } from '../../domain/format/formatTime';
 import type { LocationStatus } from '../../domain/schedule/status';
@@ -39,7 +40,10 @@ export const LocationRow = memo(function LocationRow({
   const warning =
     coverage.kind === 'missing' ? describeMissingAlert(coverage.cause) : null;
   const hasAlerts =
-    location.parkedHere && !location.muted && status !== 'moved' && !warning;
+    hasAlertsEnabled(location) &&
+    occurrence !== null &&
+    status !== 'moved' &&
+    !warning;
   // The label omits the countdown, so that ticks do not interrupt a screen reader.
   const label = [
     location.nickname,

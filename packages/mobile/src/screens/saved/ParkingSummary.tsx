@@ -14,6 +14,7 @@ import {
   type TimeContext,
 } from '../../domain/format/formatTime';
 import { findMostUrgentStatus } from '../../domain/parking/sortStatuses';
+import { getSweepingEnd } from '../../domain/schedule/adjacentSweeps';
 import type { LocationStatus } from '../../domain/schedule/status';
 import { useAlertCoverage } from '../../hooks/useAlertCoverage';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
@@ -107,16 +108,19 @@ function SummaryCard({
 }
 
 function describeDeadline(
-  { status, occurrence }: LocationStatus,
+  { location, status, occurrence }: LocationStatus,
   context: TimeContext
 ): { caption: string; headline: string } {
   if (!occurrence) {
-    return { caption: 'Nothing to move for', headline: 'No upcoming sweeps' };
+    return {
+      caption: 'Check the sign for a new schedule',
+      headline: 'No upcoming sweeps',
+    };
   }
   switch (status) {
     case 'sweeping':
       return {
-        caption: `Sweeping until ${formatClockTime(occurrence.end, context)}`,
+        caption: `Sweeping until ${formatClockTime(getSweepingEnd(location, occurrence), context)}`,
         headline: 'Move your car now',
       };
     case 'moved':

@@ -11,6 +11,7 @@ import { sortByNextSweep } from '../../domain/parking/sortStatuses';
 import { useLocationStatuses } from '../../hooks/useLocationStatuses';
 import { useStoreState } from '../../hooks/useStoreState';
 import type { TabScreenProps } from '../../navigation/routes';
+import { AlertsDisabledBanner } from './AlertsDisabledBanner';
 import { LocationList } from './LocationList';
 import { SignIllustration } from './SignIllustration';
 import { UnreadableDataBanner } from './UnreadableDataBanner';
@@ -46,6 +47,7 @@ export function SavedScreen({
     <TabScreen title="Saved">
       <ScrollView contentContainerStyle={tabContentStyle}>
         <UnreadableDataBanner />
+        <AlertsDisabledBanner />
         <EmptyState
           renderIllustration={size => <SignIllustration height={size * 0.72} />}
           title="No saved spots yet"

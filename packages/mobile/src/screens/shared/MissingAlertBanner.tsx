@@ -19,12 +19,12 @@ export function MissingAlertBanner({
   const getCoverage = useAlertCoverage();
   for (const status of statuses) {
     const coverage = getCoverage(status);
-    if (coverage.kind === 'missing' && status.occurrence) {
+    if (coverage.kind === 'missing') {
       return (
         <CauseBanner
           cause={coverage.cause}
           location={status.location}
-          occurrenceStart={status.occurrence.start}
+          occurrenceStart={coverage.occurrenceStart}
         />
       );
     }

@@ -11,7 +11,7 @@ export const MISSING_ALERT_TITLES: Record<MissingAlertCause, string> = {
   schedulingError: 'The alert couldn’t be set',
 };
 
-/** Returns one line for a place with no room for the banner. */
+/** Returns one line for a layout too small for the banner. */
 export function describeMissingAlert(cause: MissingAlertCause): string {
   return `No alert: ${MISSING_ALERT_TITLES[cause].toLowerCase()}`;
 }

@@ -10,7 +10,7 @@ export function useRuleFormatter(): (rule: SweepRule) => string {
   return rule => {
     const text = formatRule(rule);
     return isCompact || text.length > MAX_SINGLE_LINE_LENGTH
-      ? text.replace(/, (?=\d+:)/, ',\n')
+      ? formatRule(rule, ',\n')
       : text;
   };
 }

@@ -5,17 +5,20 @@ import {
 import { useServices } from '../../context/DependencyContext';
 import type { Location } from '../../domain/location';
 
-/** Returns a function that parks at `to`, turns `from` off and offers Undo. It never rejects. */
+/** Returns a function that parks at `destination`, turns `source` off and offers Undo. It never rejects. */
 export function useTransferParking(): (
-  from: Location,
-  to: Location
+  source: Location,
+  destination: Location
 ) => Promise<void> {
   const { locations } = useServices();
-  return async (from, to) => {
+  return async (source, destination) => {
     try {
-      const undoChanges = await locations.transferParking(from.id, to.id);
+      const undoChanges = await locations.transferParking(
+        source.id,
+        destination.id
+      );
       showSuccessToast(
-        `Parked at ${to.nickname}. Alerts for ${from.nickname} are off.`,
+        `Parked at ${destination.nickname}. Alerts for ${source.nickname} are off.`,
         {
           onUndo: () =>
             void locations

@@ -17,7 +17,7 @@ import {
 import { runCeremony } from './runCeremony';
 import { getSignInErrorReason, SignInError } from './SignInError';
 
-export type SignInResult = 'signedIn' | 'cancelled' | 'accountChanged';
+export type SignInResult = 'signedIn' | 'canceled' | 'accountChanged';
 export type AccountChangeChoice = 'merge' | 'discard' | 'cancel';
 
 type AccountAdapters = Pick<
@@ -70,8 +70,8 @@ export class AccountService {
       await this.startSession(session);
       return 'signedIn';
     } catch (error) {
-      if (error instanceof PasskeyError && error.reason === 'cancelled') {
-        return 'cancelled';
+      if (error instanceof PasskeyError && error.reason === 'canceled') {
+        return 'canceled';
       }
       const reason = getSignInErrorReason(error, networkMonitor.isConnected());
       throw new SignInError(reason, error);

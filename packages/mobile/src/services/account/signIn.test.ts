@@ -26,12 +26,12 @@ test('a location that the guest deleted is not uploaded', async () => {
   expect(tablet.state.records.size).toBe(0);
 });
 
-test('a cancelled ceremony changes nothing', async () => {
+test('a canceled ceremony changes nothing', async () => {
   const { phone } = await setUpGuest();
   const expected = phone.state;
-  phone.adapters.passkeyProvider.failureReason = 'cancelled';
+  phone.adapters.passkeyProvider.failureReason = 'canceled';
 
-  expect(await phone.signIn('registration')).toBe('cancelled');
+  expect(await phone.signIn('registration')).toBe('canceled');
   expect(phone.state).toBe(expected);
 });
 

@@ -146,13 +146,13 @@ describe('an overdue notification', () => {
     expect(harness.listPendingTimes()).toEqual(ALERT_TIMES);
   });
 
-  test('is cancelled when the car is moved', async () => {
+  test('is canceled when the car is moved', async () => {
     await harness.updateLocation(id, { movedForOccurrence: SWEEP_START });
 
     expect(harness.listPendingTimes()).not.toContain(ALERT_TIMES[0]);
   });
 
-  test('is cancelled when its sweep ends', async () => {
+  test('is canceled when its sweep ends', async () => {
     await harness.advanceTo('2026-05-14 10:00');
 
     expect(harness.listPendingTimes()).not.toContain(ALERT_TIMES[0]);

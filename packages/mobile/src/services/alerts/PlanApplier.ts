@@ -125,7 +125,7 @@ export class PlanApplier {
   }
 }
 
-/** Android's inexact alarms can be late, and cancelling one would lose the alert. */
+/** Android's inexact alarms can be late, and canceling one would lose the alert. */
 function isOverdueAndNeeded(
   notificationId: string,
   { records }: StoreState,

@@ -76,7 +76,7 @@ test.each([
   }
 );
 
-test('does not list a cancelled alert as delivered', async () => {
+test('does not list a canceled alert as delivered', async () => {
   const id = await harness.saveLocation();
   await harness.updateLocation(id, { muted: true });
 

@@ -67,21 +67,24 @@ export class LocationService {
     return this.updateLocation(id, isParked ? PARKED : NOT_PARKED);
   }
 
-  /** Parks at `toId` and not at `fromId`. Resolves to the changes that undo it. */
+  /** Parks at `destinationId` and not at `sourceId`. Resolves to the changes that undo it. */
   async transferParking(
-    fromId: string,
-    toId: string
+    sourceId: string,
+    destinationId: string
   ): Promise<ChangesByLocationId> {
     const undoChanges = Object.fromEntries(
       this.store
         .getState()
-        .locations.filter(({ id }) => id === fromId || id === toId)
+        .locations.filter(({ id }) => id === sourceId || id === destinationId)
         .map(({ id, parkedHere, movedForOccurrence }) => [
           id,
           { parkedHere, movedForOccurrence },
         ])
     );
-    await this.updateLocations({ [fromId]: NOT_PARKED, [toId]: PARKED });
+    await this.updateLocations({
+      [sourceId]: NOT_PARKED,
+      [destinationId]: PARKED,
+    });
     return undoChanges;
   }
 

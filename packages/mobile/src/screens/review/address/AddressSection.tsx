@@ -3,24 +3,23 @@ import { type ReactNode, useState } from 'react';
 import { IconLabel } from '../../../components/IconLabel';
 import { Section } from '../../../components/Section';
 import { useStoreState } from '../../../hooks/useStoreState';
+import type { LocationDraft } from '../useLocationDraft';
 import { AddressInputs } from './AddressInputs';
 import { AddressRow } from './AddressRow';
 import { LookupConsentBanner } from './LookupConsentBanner';
 import { MissingPositionBanner } from './MissingPositionBanner';
-import type { DraftAddress } from './useDraftAddress';
-import type { DraftPosition } from './useDraftPosition';
+import { PinFields } from './PinFields';
 
 interface AddressSectionProps {
-  draftAddress: DraftAddress;
-  draftPosition: DraftPosition;
+  draft: LocationDraft;
   isInitiallyExpanded?: boolean;
 }
 
 export function AddressSection({
-  draftAddress,
-  draftPosition,
+  draft,
   isInitiallyExpanded = false,
 }: AddressSectionProps): ReactNode {
+  const { draftAddress, draftPosition } = draft;
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const needsConsent = useStoreState(
     ({ account, preferences }) =>
@@ -35,11 +34,14 @@ export function AddressSection({
         <MissingPositionBanner draftPosition={draftPosition} />
       )}
       {isExpanded || isPositionMissing || draftAddress.isTyped ? (
-        <AddressInputs
-          fields={draftAddress.fields}
-          shouldFocus={isExpanded}
-          onChange={draftAddress.setFields}
-        />
+        <>
+          <AddressInputs
+            fields={draftAddress.fields}
+            shouldFocus={isExpanded}
+            onChange={draftAddress.setFields}
+          />
+          <PinFields draft={draft} />
+        </>
       ) : (
         <AddressRow
           draftAddress={draftAddress}

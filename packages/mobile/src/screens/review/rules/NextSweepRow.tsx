@@ -8,6 +8,7 @@ import {
   formatTimePhrase,
 } from '../../../domain/format/formatTime';
 import type { Location } from '../../../domain/location';
+import { getSweepingEnd } from '../../../domain/schedule/adjacentSweeps';
 import { useLocationStatus } from '../../../hooks/useLocationStatuses';
 import { useTimeContext } from '../../../hooks/useTimeContext';
 import { tones } from '../../../theme/colors';
@@ -25,7 +26,7 @@ export function NextSweepRow({ location }: { location: Location }): ReactNode {
       return 'No upcoming sweeps';
     }
     return status === 'sweeping'
-      ? `Sweeping now, until ${formatClockTime(occurrence.end, context)}`
+      ? `Sweeping now, until ${formatClockTime(getSweepingEnd(location, occurrence), context)}`
       : `Next sweep ${formatTimePhrase(occurrence.start, context)}`;
   }
 

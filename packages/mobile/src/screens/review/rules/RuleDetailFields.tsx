@@ -1,13 +1,8 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import moment from 'moment-timezone';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
+import type { ReactNode } from 'react';
+import { ExpandableOptions } from '../../../components/ExpandableOptions';
 import { ListCard } from '../../../components/ListCard';
-import { ListRow } from '../../../components/ListRow';
-import { Option, OptionGroup } from '../../../components/Option';
+import { Option } from '../../../components/Option';
 import { SwitchRow } from '../../../components/SwitchRow';
 import {
   formatMonth,
@@ -16,7 +11,6 @@ import {
 } from '../../../domain/format/formatRule';
 import { STREET_SIDES } from '../../../domain/sweepRule';
 import { toggleValue } from '../../../domain/toggleValue';
-import { spacing } from '../../../theme/tokens';
 import type { RuleFieldProps } from './RuleFieldProps';
 
 const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
@@ -74,55 +68,3 @@ export function RuleDetailFields({
     </ListCard>
   );
 }
-
-interface ExpandableOptionsProps {
-  title: string;
-  value: string;
-  children: ReactNode;
-}
-
-function ExpandableOptions({
-  title,
-  value,
-  children,
-}: ExpandableOptionsProps): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(false);
-  return (
-    <>
-      <ListRow
-        title={title}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        trailing={
-          <View style={styles.trailing}>
-            <AppText
-              variant="callout"
-              color="textSecondary"
-              align="right"
-              style={styles.value}
-            >
-              {value}
-            </AppText>
-            <Icon source={isExpanded ? ChevronDown : ChevronRight} />
-          </View>
-        }
-      />
-      {isExpanded && (
-        <View style={styles.options}>
-          <OptionGroup>{children}</OptionGroup>
-        </View>
-      )}
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  trailing: {
-    maxWidth: '60%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
-  value: { flexShrink: 1 },
-  options: { paddingBottom: spacing.lg },
-});

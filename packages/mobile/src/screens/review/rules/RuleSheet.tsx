@@ -26,6 +26,7 @@ export function RuleSheet({
   return (
     <Sheet
       title="Edit schedule"
+      hasPicker
       headerAction={
         <TextButton
           label="Remove"

@@ -11,18 +11,34 @@ import { MAX_SWEEP_DATE_COUNT } from '../../../domain/limits';
 import { useTimeContext } from '../../../hooks/useTimeContext';
 import type { RuleFieldProps } from './RuleFieldProps';
 
+interface PickerState {
+  date: string;
+  /** The rule's dates when the picker opened. */
+  otherDates: string[];
+}
+
 export function SweepDateFields({
   draft,
   onChange,
 }: RuleFieldProps): ReactNode {
   const { sweepDates } = draft;
   const { now, timezone } = useTimeContext();
-  const [pickerDate, setPickerDate] = useState<string | null>(null);
+  const [picker, setPicker] = useState<PickerState | null>(null);
 
   function openPicker(): void {
-    setPickerDate(
-      sweepDates.at(-1) ?? moment.tz(now, timezone).format('YYYY-MM-DD')
-    );
+    const today = moment.tz(now, timezone).format('YYYY-MM-DD');
+    setPicker({ date: sweepDates.at(-1) ?? today, otherDates: sweepDates });
+  }
+
+  /** Each pick replaces the previous one, so closing the sheet loses nothing. */
+  function pickDate({ date, otherDates }: PickerState): void {
+    setPicker({ date, otherDates });
+    onChange({ sweepDates: [...new Set([...otherDates, date])].sort() });
+  }
+
+  function removeDate(date: string): void {
+    setPicker(null);
+    onChange({ sweepDates: sweepDates.filter(other => other !== date) });
   }
 
   return (
@@ -42,11 +58,7 @@ export function SweepDateFields({
               title={label}
               aria-label={`Remove ${label}`}
               trailing={<Icon source={X} />}
-              onPress={() =>
-                onChange({
-                  sweepDates: sweepDates.filter(other => other !== date),
-                })
-              }
+              onPress={() => removeDate(date)}
             />
           );
         })}
@@ -64,16 +76,13 @@ export function SweepDateFields({
           />
         )}
       </ListCard>
-      {pickerDate !== null && (
+      {picker && (
         <PickerPanel
           mode="date"
           label="Sweep date"
-          value={pickerDate}
-          onChange={setPickerDate}
-          onConfirm={date =>
-            onChange({ sweepDates: [...new Set([...sweepDates, date])].sort() })
-          }
-          onClose={() => setPickerDate(null)}
+          value={picker.date}
+          onChange={date => pickDate({ ...picker, date })}
+          onClose={() => setPicker(null)}
         />
       )}
     </Section>

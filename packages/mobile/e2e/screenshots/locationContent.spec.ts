@@ -57,7 +57,8 @@ captureStates('location-content', {
     text: /^Sweeping starts again/,
     async setUp(device) {
       await device.panel.setClock('2026-12-10T12:00');
-      await openSampleLocation(device, 'Gym');
+      await scanSign(device, 'STREET CLEANING\nFRI 9AM-11AM\nAPR 1 - NOV 30');
+      await submitReview(device);
     },
   },
   'no-upcoming-sweeps': {

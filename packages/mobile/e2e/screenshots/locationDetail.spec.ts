@@ -1,5 +1,6 @@
 import { createAccount, signIn, syncDevice } from '../support/accountSteps';
 import { openAlertSettings } from '../support/alertSteps';
+import type { Device } from '../support/Device';
 import { test } from '../support/fixtures';
 import {
   openLocation,
@@ -34,7 +35,7 @@ captureStates('location-detail', {
     },
   },
   'not-parked': {
-    text: 'No alerts while you’re not parked here',
+    text: 'Not parked, so no alerts',
     setUp: device => openSampleLocation(device, 'Gym'),
   },
   muted: {
@@ -75,10 +76,7 @@ captureStates('location-detail', {
   },
 });
 
-test('location-detail/deleted-on-another-device', async ({
-  device,
-  secondDevice,
-}) => {
+async function deleteOnSecondDevice(device: Device, secondDevice: Device) {
   await device.panel.addSampleLocations();
   await createAccount(device);
   await device.panel.setCheckbox('Offline', true);
@@ -90,6 +88,20 @@ test('location-detail/deleted-on-another-device', async ({
   await secondDevice.pressButton('Delete');
   await syncDevice(secondDevice);
   await device.panel.setCheckbox('Offline', false);
+}
+
+test('location-detail/deleted-on-another-device', async ({
+  device,
+  secondDevice,
+}) => {
+  await deleteOnSecondDevice(device, secondDevice);
 
   await captureState(device, { text: 'This spot was deleted' });
+});
+
+test('saved/changed-on-another-device', async ({ device, secondDevice }) => {
+  await deleteOnSecondDevice(device, secondDevice);
+  await device.pressButton('Back to Saved');
+
+  await captureState(device, { text: 'Changed on another device' });
 });

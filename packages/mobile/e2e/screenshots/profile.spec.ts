@@ -76,7 +76,9 @@ captureStates('profile', {
     async setUp(device) {
       await openAccountProfile(device);
       await failRequests(device, '/sync', 401);
-      await device.pressButton('Sync now');
+      // Syncs without "Sync now", which an earlier 401 may already have removed.
+      await device.page.reload();
+      await device.openTab('Profile');
     },
   },
   'sign-out-choice': {

@@ -23,5 +23,13 @@ captureStates('review-address', {
       await scanSignWithLookup(device);
     },
   },
+  typed: {
+    text: 'Hawaii',
+    async setUp(device) {
+      await scanSignWithLookup(device);
+      await device.pressButton(/^800–898 Valencia St/);
+      await device.pressButton(/^Time zone/);
+    },
+  },
   required: { text: 'Street address', setUp: pickPhotoWithoutGps },
 });

@@ -4,7 +4,7 @@ import type {
 } from '../api/ApiClient';
 
 /** WebAuthn's creation or request options, in their JSON form. */
-export type PasskeyOptions = PasskeyOptionsResponse['options'];
+type PasskeyOptions = PasskeyOptionsResponse['options'];
 /** WebAuthn's registration or authentication response, in its JSON form. */
 export type PasskeyCredential = PasskeyVerifyRequest['credential'];
 

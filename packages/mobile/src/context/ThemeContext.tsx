@@ -8,7 +8,7 @@ import { useColorScheme } from 'react-native';
 import { useStoreState } from '../hooks/useStoreState';
 import { type Colors, darkColors, lightColors } from '../theme/colors';
 
-export interface Theme {
+interface Theme {
   colorScheme: 'light' | 'dark';
   colors: Colors;
 }

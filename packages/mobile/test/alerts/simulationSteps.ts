@@ -94,7 +94,7 @@ const stepArbitrary = fc.record({
   ),
 });
 
-export type SimulationStep = ReturnType<typeof generateSteps>[number];
+type SimulationStep = ReturnType<typeof generateSteps>[number];
 
 /** Returns steps whose background durations add up to at least `durationMs`. */
 export function generateSteps(seed: number, durationMs: number) {

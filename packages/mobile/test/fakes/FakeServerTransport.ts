@@ -1,7 +1,7 @@
 import type { NetworkMonitor } from '../../src/adapters/NetworkMonitor';
 import { ApiError, type ApiErrorReason } from '../../src/api/ApiError';
 
-export interface DelayedResponse {
+interface DelayedResponse {
   /** Resolves when the server has handled the request. */
   handled: Promise<void>;
   release: () => void;

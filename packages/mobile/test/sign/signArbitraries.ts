@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import moment from 'moment-timezone';
 import { LAST_WEEK, type SweepRule } from '../../src/domain/sweepRule';
 
-export interface PrintedRule {
+interface PrintedRule {
   rule: Omit<SweepRule, 'id'>;
   lines: string[];
 }

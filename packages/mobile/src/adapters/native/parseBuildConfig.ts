@@ -3,7 +3,7 @@
 
 import { z } from 'zod';
 
-export interface BuildConfig {
+interface BuildConfig {
   API_URL: string;
   PASSKEY_DOMAIN: string;
   GOOGLE_MAPS_API_KEY?: string;

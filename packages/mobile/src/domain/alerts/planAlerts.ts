@@ -12,7 +12,7 @@ import type { AlertSettings } from './alertSettings';
 import { type AlertTime, getAlertTimes } from './alertTimes';
 import type { AlertKind, PlannedAlert } from './scheduledAlert';
 
-export interface AlertPlan {
+interface AlertPlan {
   alerts: PlannedAlert[];
   /** When the first alert fires or the first sweep starts; Infinity if none does. */
   expiryMs: number;

@@ -4,7 +4,7 @@ import { getLocationStatus, type LocationStatus } from '../schedule/status';
 import { getDistanceMeters } from './distance';
 import { sortByNextSweep } from './sortStatuses';
 
-export interface ParkingCandidate extends LocationStatus {
+interface ParkingCandidate extends LocationStatus {
   distanceMeters: number | null;
   /** Zero during a sweep; Infinity without an upcoming one. */
   freeDurationMs: number;

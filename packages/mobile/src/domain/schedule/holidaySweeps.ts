@@ -8,7 +8,7 @@ import {
 } from './occurrences';
 import { findSweepDay } from './sweepDays';
 
-export interface SkippedSweep {
+interface SkippedSweep {
   occurrence: Occurrence;
   holidayName: string;
 }

@@ -3,7 +3,7 @@ import moment from 'moment-timezone';
 import { DAY_MS } from '../time';
 import { parseIsoDate } from './epochDay';
 
-export interface Holiday {
+interface Holiday {
   name: string;
   /** Every US city suspends sweeping on it. Cities differ on the others. */
   isMajor: boolean;

@@ -65,7 +65,7 @@ function describeCoverage(
     case 'missing':
       return 'No alert before this sweep';
     case 'notNeeded':
-      return 'No alerts while you’re not parked here';
+      return 'Not parked, so no alerts';
   }
 }
 

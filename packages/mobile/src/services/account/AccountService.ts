@@ -17,7 +17,7 @@ import {
 import { runCeremony } from './runCeremony';
 import { getSignInErrorReason, SignInError } from './SignInError';
 
-export type SignInResult = 'signedIn' | 'canceled' | 'accountChanged';
+type SignInResult = 'signedIn' | 'canceled' | 'accountChanged';
 export type AccountChangeChoice = 'merge' | 'discard' | 'cancel';
 
 type AccountAdapters = Pick<

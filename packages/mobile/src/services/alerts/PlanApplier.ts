@@ -11,7 +11,7 @@ import { SECOND_MS } from '../../domain/time';
 import type { StoreState } from '../../store/Store';
 import type { SchedulerSnapshot } from './schedulerSnapshot';
 
-export interface ApplyResult {
+interface ApplyResult {
   /** The planned alerts that the OS holds. */
   acceptedIds: ReadonlySet<string>;
   /** The notifications left pending after their time, for a late delivery. */

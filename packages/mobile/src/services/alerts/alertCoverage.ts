@@ -33,7 +33,7 @@ export type AlertCoverage =
   | { kind: 'notNeeded' }
   | { kind: 'missing'; cause: MissingAlertCause; occurrenceStart: string };
 
-export interface AlertCoverageInput {
+interface AlertCoverageInput {
   locationStatus: LocationStatus;
   alertState: AlertState;
   /** The store's list, which is sorted by `fireAt`. */

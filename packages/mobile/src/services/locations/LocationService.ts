@@ -9,7 +9,7 @@ export type LocationChanges = Partial<
   Omit<Location, 'id' | 'createdAt' | 'updatedAt'>
 >;
 
-export type ChangesByLocationId = Record<string, LocationChanges>;
+type ChangesByLocationId = Record<string, LocationChanges>;
 
 export class LocationLimitError extends Error {
   constructor() {

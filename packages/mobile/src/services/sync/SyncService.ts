@@ -9,7 +9,7 @@ import { RecordSync } from './RecordSync';
 import { RetryTimer } from './RetryTimer';
 import { runWithSession } from './session';
 
-export type SyncStatus = 'idle' | 'syncing' | 'offline' | 'failed';
+type SyncStatus = 'idle' | 'syncing' | 'offline' | 'failed';
 
 export interface SyncState {
   /** Describes records only, and is `idle` for a guest. */

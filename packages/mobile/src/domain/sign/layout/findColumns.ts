@@ -11,7 +11,7 @@ const WIDE_GUTTER = 1.5;
 const MAX_GUTTER_WITHIN_SIGN = 6;
 
 /** Consecutive lines that lie on both sides of a vertical gutter. */
-export interface Columns {
+interface Columns {
   startIndex: number;
   nextIndex: number;
   left: FramedLine[];

@@ -31,7 +31,7 @@ export function PinFields({ draft }: { draft: LocationDraft }): ReactNode {
       {draft.draftPosition.position && (
         <SwitchRow
           title="Keep the map pin"
-          subtitle="Turn it off if this address is somewhere else"
+          subtitle="Turn off for an address elsewhere"
           isOn={lat !== null}
           onChange={draft.setHasPin}
         />

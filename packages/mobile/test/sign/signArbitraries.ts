@@ -181,6 +181,9 @@ const headingAndFooter = fc.constantFrom(
   ['STREET SWEEPING', 'TOW ZONE']
 );
 
+/** The weekend day may be the sweep's or part of the exception, so it gives a warning. */
+const AMBIGUOUS_EXCEPTION = /EXCEPT HOLIDAYS (SA|SU)/;
+
 /** A weekly or monthly rule whose parts are printed on separate lines, in any order. */
 export const printedRule: fc.Arbitrary<PrintedRule> = fc
   .record({
@@ -214,7 +217,8 @@ export const printedRule: fc.Arbitrary<PrintedRule> = fc
         rule,
         lines: [heading, ...bodyLines, footer].filter(line => line !== ''),
       }));
-  });
+  })
+  .filter(({ lines }) => !AMBIGUOUS_EXCEPTION.test(lines.join(' ')));
 
 export const otherSignLines = fc
   .constantFrom(

@@ -34,6 +34,7 @@ describe('excepted days', () => {
   test.each([
     'SUNDAYS, HOLIDAYS EXCEPTED',
     'EXCEPT JULY AND SUNDAYS',
+    'EXCEPT HOLIDAYS SAT SUN',
     'NO SUNDAYS',
   ])('warns that %s may except Sunday', text => {
     expect(getWarningKinds(readSign(`${SIGN_WITHOUT_DAYS} | ${text}`))).toEqual(

@@ -40,7 +40,9 @@ export function readDays(tokens: Token[], index: number): PhraseMatch | null {
     );
   }
   const mayBeExcepted =
-    isWeekendOnly && precedesExceptedHolidays(tokens, nextIndex);
+    isWeekendOnly &&
+    (followsExceptedHolidays(tokens, index) ||
+      precedesExceptedHolidays(tokens, nextIndex));
   const isWeekly = hasKind(tokens[index - 1], 'every');
   return {
     value: [{ kind: 'days', weekdays, weeksOfMonth: [], isWeekly }],
@@ -48,6 +50,14 @@ export function readDays(tokens: Token[], index: number): PhraseMatch | null {
     warningKind:
       hasHolidays || mayBeExcepted ? 'unparsedText' : list.warningKind,
   };
+}
+
+/** "EXCEPT HOLIDAYS SAT SUN" may except all three. */
+function followsExceptedHolidays(tokens: Token[], index: number): boolean {
+  return (
+    hasKind(tokens[index - 2], 'except') &&
+    hasKind(tokens[index - 1], 'holiday')
+  );
 }
 
 /** "SUNDAYS, HOLIDAYS EXCEPTED" may except both. */

@@ -13,15 +13,17 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
-import { AppText } from '../AppText';
+import { spacing } from '../../theme/tokens';
 import { SHEET_APPEARANCE_PROPS } from './sheetAppearance';
+import {
+  SheetHeader,
+  type SheetHeaderContent,
+  SheetHeaderContext,
+} from './SheetHeader';
 import { useSheetRegistration } from './SheetProvider';
 
-interface SheetProps {
-  title?: string;
-  headerAction?: ReactNode;
-  /** Only the handle drags the sheet, because a picker's wheel also moves vertically. */
+interface SheetProps extends SheetHeaderContent {
+  /** Only the header drags the sheet, because a picker's wheel also moves vertically. */
   hasPicker?: boolean;
   onClose: () => void;
   children: ReactNode;
@@ -57,38 +59,29 @@ export function Sheet({
         exiting={FadeOut.duration(150)}
         style={StyleSheet.absoluteFill}
       >
-        <BottomSheet
-          {...SHEET_APPEARANCE_PROPS}
-          backdropComponent={SheetBackdrop}
-          enableContentPanningGesture={!hasPicker}
-          enablePanDownToClose
-          maxDynamicContentSize={height - insets.top - spacing.md}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView>
-            <View
-              onAccessibilityEscape={onClose}
-              style={[
-                styles.content,
-                { paddingBottom: insets.bottom + spacing.lg },
-              ]}
-            >
-              {title ? (
-                <View style={styles.header}>
-                  <AppText
-                    role="heading"
-                    variant="heading"
-                    style={styles.title}
-                  >
-                    {title}
-                  </AppText>
-                  {headerAction}
-                </View>
-              ) : null}
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <SheetHeaderContext value={{ title, headerAction }}>
+          <BottomSheet
+            {...SHEET_APPEARANCE_PROPS}
+            handleComponent={SheetHeader}
+            backdropComponent={SheetBackdrop}
+            enableContentPanningGesture={!hasPicker}
+            enablePanDownToClose
+            maxDynamicContentSize={height - insets.top - spacing.md}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView>
+              <View
+                onAccessibilityEscape={onClose}
+                style={[
+                  styles.content,
+                  { paddingBottom: insets.bottom + spacing.lg },
+                ]}
+              >
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </SheetHeaderContext>
       </Animated.View>
     </Portal>
   );
@@ -108,11 +101,4 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter },
-  header: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  title: { flex: 1 },
 });

@@ -7,6 +7,13 @@ jest.mock('react-native-safe-area-context', () => ({
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  // The library's mock omits the handle, which holds a sheet's title.
+  default: ({ handleComponent: Handle, children }) => (
+    <>
+      <Handle />
+      {children}
+    </>
+  ),
 }));
 
 jest.useFakeTimers();

@@ -9,7 +9,7 @@ import { tabContentStyle, TabScreen } from '../../components/TabScreen';
 import { useAlertAuthorization } from '../../hooks/useAlertAuthorization';
 import type { TabScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
-import { ExactAlarmBanner } from '../shared/ExactAlarmBanner';
+import { ExactAlarmBanner } from '../common/ExactAlarmBanner';
 import { AlertSettingsRow } from './AlertSettingsRow';
 import { AlertSettingsSheet } from './AlertSettingsSheet';
 import { NotificationBanner } from './NotificationBanner';

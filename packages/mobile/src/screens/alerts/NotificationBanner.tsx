@@ -7,8 +7,8 @@ import { useAlertAuthorization } from '../../hooks/useAlertAuthorization';
 import { useAlertCoverage } from '../../hooks/useAlertCoverage';
 import { useLocationStatuses } from '../../hooks/useLocationStatuses';
 import { useStoreState } from '../../hooks/useStoreState';
-import { MissingAlertBanner } from '../shared/MissingAlertBanner';
-import { MISSING_ALERT_TITLES } from '../shared/missingAlertText';
+import { MissingAlertBanner } from '../common/MissingAlertBanner';
+import { MISSING_ALERT_TITLES } from '../common/missingAlertText';
 
 /** Names the first sweep without an alert or, if there is none, a blocked permission. */
 export function NotificationBanner(): ReactNode {

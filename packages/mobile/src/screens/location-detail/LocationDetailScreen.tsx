@@ -8,7 +8,7 @@ import {
 import { useServices } from '../../context/DependencyContext';
 import { useLocation } from '../../hooks/useLocation';
 import type { StackScreenProps } from '../../navigation/routes';
-import { DeletedLocationView } from '../shared/DeletedLocationView';
+import { DeletedLocationView } from '../common/DeletedLocationView';
 import { LocationDetailView } from './LocationDetailView';
 
 export function LocationDetailScreen({

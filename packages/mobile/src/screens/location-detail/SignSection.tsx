@@ -6,8 +6,8 @@ import { Section } from '../../components/Section';
 import { formatRuleDetails } from '../../domain/format/formatRule';
 import type { Location } from '../../domain/location';
 import { spacing } from '../../theme/tokens';
-import { SignPhotoButton } from '../shared/SignPhotoButton';
-import { useRuleFormatter } from '../shared/useRuleFormatter';
+import { SignPhotoButton } from '../common/SignPhotoButton';
+import { useRuleFormatter } from '../common/useRuleFormatter';
 
 export function SignSection({ location }: { location: Location }): ReactNode {
   const formatRule = useRuleFormatter();

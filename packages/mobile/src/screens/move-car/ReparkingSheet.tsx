@@ -10,7 +10,7 @@ import { useServices } from '../../context/DependencyContext';
 import type { Location } from '../../domain/location';
 import { useStackNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
-import { useTransferParking } from '../shared/useTransferParking';
+import { useTransferParking } from '../common/useTransferParking';
 import { ParkingCandidateList } from './ParkingCandidateList';
 import type { CarMove } from './useMoveCarFlow';
 

@@ -13,7 +13,7 @@ import { TextButton } from '../../components/TextButton';
 import { useServices } from '../../context/DependencyContext';
 import { useStoreState } from '../../hooks/useStoreState';
 import { spacing } from '../../theme/tokens';
-import { SessionExpiredBanner } from '../shared/SessionExpiredBanner';
+import { SessionExpiredBanner } from '../common/SessionExpiredBanner';
 import { AccountChangeSheet } from './AccountChangeSheet';
 import { SignInErrorBanner } from './SignInErrorBanner';
 

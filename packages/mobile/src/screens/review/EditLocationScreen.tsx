@@ -10,7 +10,7 @@ import {
   type StackScreenProps,
   useStackNavigation,
 } from '../../navigation/routes';
-import { DeletedLocationView } from '../shared/DeletedLocationView';
+import { DeletedLocationView } from '../common/DeletedLocationView';
 import { useDraftPosition } from './address/useDraftPosition';
 import { DiscardGuard } from './DiscardGuard';
 import { LocationFields } from './LocationFields';

@@ -13,7 +13,7 @@ import { useLocationStatus } from '../../hooks/useLocationStatuses';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { useStackNavigation } from '../../navigation/routes';
 import { radii, spacing } from '../../theme/tokens';
-import { describeMissingAlert } from '../shared/missingAlertText';
+import { describeMissingAlert } from '../common/missingAlertText';
 
 const CONFIRMATION_DURATION_MS = 1_600;
 

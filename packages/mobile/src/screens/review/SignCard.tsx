@@ -8,7 +8,7 @@ import { Chip, type ChipProps } from '../../components/Chip';
 import { TextButton } from '../../components/TextButton';
 import type { SignLine } from '../../domain/sign/signReading';
 import { spacing } from '../../theme/tokens';
-import { SignPhotoButton } from '../shared/SignPhotoButton';
+import { SignPhotoButton } from '../common/SignPhotoButton';
 
 const COLLAPSED_LINE_COUNT = 6;
 /** The expand button is as tall as two lines, so hiding fewer than three saves no space. */

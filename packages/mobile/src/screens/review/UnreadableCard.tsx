@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { useTheme } from '../../context/ThemeContext';
 import type { SignScan } from '../../services/photos/PhotoService';
 import { radii, spacing } from '../../theme/tokens';
-import { SignPhotoButton } from '../shared/SignPhotoButton';
+import { SignPhotoButton } from '../common/SignPhotoButton';
 import { listWarningMessages } from './listWarningMessages';
 
 export function UnreadableCard({ scan }: { scan: SignScan | null }): ReactNode {

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '../../context/DependencyContext';
 import type { Location } from '../../domain/location';
-import { useTransferParking } from '../shared/useTransferParking';
+import { useTransferParking } from '../common/useTransferParking';
 
 /** Parks at a location, saving it first if it is new, and then schedules its alerts. */
 export function useParkAtLocation(

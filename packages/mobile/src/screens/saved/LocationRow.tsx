@@ -17,7 +17,7 @@ import { useIsAddressPending } from '../../hooks/useIsAddressPending';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { useStackNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
-import { describeMissingAlert } from '../shared/missingAlertText';
+import { describeMissingAlert } from '../common/missingAlertText';
 
 export const LocationRow = memo(function LocationRow({
   locationStatus,

@@ -12,7 +12,7 @@ import {
   type RuleDraft,
 } from '../../../domain/review/ruleDraft';
 import { spacing } from '../../../theme/tokens';
-import { useRuleFormatter } from '../../shared/useRuleFormatter';
+import { useRuleFormatter } from '../../common/useRuleFormatter';
 import { RULE_ERROR_MESSAGES } from './ruleErrorMessages';
 
 interface RuleRowProps {
